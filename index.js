@@ -1,0 +1,4 @@
+import { registerApp } from './src/app/registerApp';
+import { readOptions } from './src/config/readOptions';
+
+registerApp(readOptions());

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { PORTAL_URL } from './tests/support/backend.mjs';
+import { findChromium } from './tests/support/portal/findChromium.mjs';
+
+export default defineConfig({
+  testDir: 'tests/portal',
+  outputDir: '.cache/playwright',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PORTAL_URL,
+    viewport: { width: 1440, height: 900 },
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+});
