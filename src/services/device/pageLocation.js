@@ -1,0 +1,2 @@
+/** Phones have no address bar; see pageLocation.web.js. */
+export function resetPageLocation() {}

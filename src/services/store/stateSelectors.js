@@ -1,0 +1,15 @@
+import { DRAFT_PREFIX } from './storageLayout';
+import { COLLECTION_NAMES } from '../../domain/collections';
+
+export function selectIsFullyLoaded(state) {
+  return state.loadedCollections.length === COLLECTION_NAMES.length;
+}
+
+/** Returns whether `collection` is loaded and has synced once, so that a missing record is absent. */
+export function selectIsCollectionComplete(state, collection) {
+  return state.loadedCollections.includes(collection) && collection in state.cursors;
+}
+
+export function selectDraftCount(state) {
+  return Object.keys(state.deviceValues).filter((name) => name.startsWith(DRAFT_PREFIX)).length;
+}
