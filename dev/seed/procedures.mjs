@@ -1,0 +1,128 @@
+// Fictional cards for trying the app. They are not clinical guidance.
+function buildProcedure([id, title, code, ...surgeonIds], sections) {
+  return { id, title, code, surgeonIds, sections };
+}
+
+export const PROCEDURES = [
+  buildProcedure(['total-knee', 'Total knee arthroplasty', '27447', 'ortiz'], {
+    positioning: 'Supine, bump under operative hip\nThigh tourniquet at 250 mmHg',
+    prepDrape:
+      'ChloraPrep x2, toes to tourniquet\nStockinette, U-drape, extremity drape\nIoban after marking',
+    instruments: 'Major ortho tray\nBent Hohmann x2\nLamina spreader\nRevision set, have available',
+    sutures: '#1 Vicryl CT-1 x3, capsule\n2-0 Vicryl CT-1 x2\n3-0 Monocryl PS-2',
+    medications: 'Periarticular injection from pharmacy\nTXA per anesthesia',
+    equipment: 'Pulse lavage, 3 L saline\nBovie 45/45\nVacuum cement mixer',
+    specialSteps: 'Start mixing cement when the trials come out. Music off until it sets.',
+  }),
+  buildProcedure(['total-hip', 'Total hip, anterior', '27130', 'ortiz'], {
+    positioning: 'Supine on the traction table\nPad both boots and the post',
+    prepDrape: 'ChloraPrep x2, ribs to knee\nShower-curtain drape',
+    instruments:
+      'Major ortho tray\nAnterior hip retractors\nOffset broach handles\nCable set, do not open',
+    sutures: '#1 Stratafix, fascia\n2-0 Vicryl CT-1\n3-0 Monocryl PS-2',
+    medications: 'Periarticular injection from pharmacy',
+    equipment: 'C-arm from the opposite side\nBipolar sealer\nPulse lavage',
+    specialSteps: 'Save the femoral head until the cup is in.',
+  }),
+  buildProcedure(['knee-washout', 'Knee washout', null, 'ortiz'], {
+    positioning: 'Supine, tourniquet on but not inflated',
+    prepDrape: 'Betadine scrub and paint\nExtremity drape with pouch',
+    instruments: 'Minor ortho tray\nCurettes\nRongeur',
+    sutures: '0 PDS CT-1\n2-0 nylon FS',
+    medications: 'Hold antibiotics until cultures are taken',
+    equipment: 'Cysto tubing, 9 L saline\nCulture swabs x3',
+    specialSteps: 'New gloves and a clean drape after irrigating.',
+  }),
+  buildProcedure(['lap-chole', 'Lap cholecystectomy', '47562', 'adeyemi', 'novak'], {
+    positioning: 'Supine, left arm tucked, footboard\nReverse Trendelenburg, right side up',
+    prepDrape: 'ChloraPrep, nipples to pubis\nLaparoscopy drape',
+    instruments:
+      'Trays:\nLap chole tray\nOpen chole tray, have available\nPorts:\n5 mm x3\n12 mm x1',
+    sutures: '0 Vicryl UR-6, fascia\n4-0 Monocryl PS-2\nDermabond',
+    medications: '0.25% Marcaine with epi, 30 mL',
+    equipment: '5 mm 30° scope\nClip applier\nSpecimen bag\nSuction irrigator PRN',
+    specialSteps: '#11 blade. White-balance before the first port.',
+  }),
+  buildProcedure(['laminectomy', 'Lumbar laminectomy', '63047', 'bergstrom'], {
+    positioning: 'Prone on the Wilson frame\nArms at 90°, foam face pillow',
+    prepDrape: 'Alcohol, then DuraPrep\nFour towels, Ioban, laparotomy drape',
+    instruments:
+      'Laminectomy tray\nKerrison 2, 3 and 4 mm\nPenfield 4\nDural repair set, have available',
+    sutures: '0 Vicryl CT-1 pop-offs\n2-0 Vicryl CP-2\nStaples',
+    medications: 'Gelfoam in thrombin\nBone wax',
+    equipment: 'High-speed drill, 3 mm matchstick\nBipolar at 25\nC-arm',
+    specialSteps: 'Second time-out after the level is confirmed.',
+  }),
+  buildProcedure(['carotid', 'Carotid endarterectomy', '35301', 'chen'], {
+    positioning: 'Supine, shoulder roll, head turned away',
+    prepDrape: 'ChloraPrep, gently, earlobe to nipple\nThyroid drape',
+    instruments: 'Carotid tray\nPotts scissors\nFreer elevator\nShunts, have available',
+    sutures: '6-0 Prolene BV-1 x4\n3-0 silk ties\n3-0 Vicryl SH\n4-0 Monocryl PS-2',
+    medications: 'Heparinized saline, labeled\n1% lidocaine plain on the field',
+    equipment: 'Doppler\nBovine patch\nVessel loops',
+    specialSteps: 'Note the clamp time. Stay sterile until the patient moves all four limbs.',
+  }),
+  buildProcedure(['hysterectomy', 'Total abdominal hysterectomy', '58150', 'alvarez'], {
+    positioning: 'Supine, arms out\nFoley after the prep',
+    prepDrape: 'Betadine vaginal prep\nChloraPrep abdomen\nLaparotomy drape',
+    instruments: 'Major tray\nHeaney clamps, curved x4\nJorgenson scissors\nBalfour retractor',
+    sutures: '0 Vicryl CT-1 pop-offs x3\n0 PDS looped\n4-0 Monocryl PS-2',
+    medications: 'Warm saline',
+    equipment: 'Vessel sealer\nBovie extender',
+    specialSteps: 'Instruments that touch the cuff go in the basin.',
+  }),
+  buildProcedure(['knee-scope', 'Knee arthroscopy, meniscectomy', '29881', 'dunn'], {
+    positioning: 'Supine, lateral post',
+    prepDrape: 'ChloraPrep, ankle to thigh\nArthroscopy drape with pouch',
+    instruments: 'Knee scope tray\nProbe\nBiters: straight, up, left, right',
+    sutures: '3-0 nylon PS-2',
+    medications: '0.5% ropivacaine, 20 mL at the end',
+    equipment: '4 mm 30° scope\n4.0 shaver\nPump at 40',
+    specialSteps: 'Print two sets of pictures.',
+  }),
+  buildProcedure(['cataract', 'Cataract with lens implant', '66984', 'fischer'], {
+    positioning: 'Supine on the eye stretcher, head taped',
+    prepDrape: '5% Betadine\nEye drape, lashes tucked',
+    instruments: 'Cataract tray\nUtrata forceps\nChopper\nIris hooks, have available',
+    sutures: '10-0 nylon PRN',
+    medications: 'BSS\nViscoelastic\nPreservative-free lidocaine',
+    equipment: 'Phaco machine, primed\n2.4 mm keratome',
+    specialSteps: 'Read the lens power aloud before opening it.',
+  }),
+  buildProcedure(['cesarean', 'Cesarean delivery', '59514', 'eze'], {
+    positioning: 'Supine with left tilt',
+    prepDrape: 'ChloraPrep, dry for 3 minutes\nClear C-section drape',
+    instruments: 'C-section tray\nBladder blade\nBandage scissors\nCord clamps x2',
+    sutures: '0 Monocryl CTX x2, uterus\n0 Vicryl CT-1, fascia\n4-0 Monocryl PS-2',
+    medications: 'Oxytocin per anesthesia',
+    equipment: 'Warmer on\nBulb syringe\nVacuum, do not open',
+    specialSteps: '#10 blade. Count at the uterus, fascia and skin.',
+  }),
+  buildProcedure(['turbt', 'Bladder tumor resection', '52235', 'bhatt'], {
+    positioning: 'Lithotomy',
+    prepDrape: 'Betadine\nCysto drape with screen',
+    instruments: 'Cysto tray\n26 Fr resectoscope\nEllik evacuator',
+    sutures: 'None',
+    medications: 'Lidocaine jelly',
+    equipment: 'Bipolar loop\nWarm saline, 3 L x4\n30° and 70° lenses',
+    specialSteps: 'The deep margin goes in its own cup.',
+  }),
+  buildProcedure(['carpal-tunnel', 'Carpal tunnel release', '64721', 'ito'], {
+    positioning: 'Supine, hand table\nForearm tourniquet',
+    prepDrape: 'ChloraPrep to the elbow\nHand drape',
+    instruments: 'Hand tray\nLead hand\nRagnell x2\nTenotomy scissors',
+    sutures: '4-0 nylon PS-2',
+    medications: '1% lidocaine with epi, 10 mL',
+    equipment: 'Bipolar at 15\nEsmarch',
+    specialSteps: '#15 blade. Soft dressing, no splint.',
+  }),
+  buildProcedure(['tonsillectomy', 'Tonsillectomy', '42826', 'dubois'], {
+    positioning: 'Supine, shoulder roll, head at the edge',
+    prepDrape: 'No prep\nHead wrap and split sheet',
+    instruments: 'Tonsil tray\nCrowe-Davis gag\nCurved Allis\nHurd dissector',
+    sutures: '3-0 chromic SH, have available',
+    medications: 'Cold saline',
+    equipment: 'Guarded Bovie tip at 15\nSuction Bovie\nRed rubber catheter',
+    specialSteps: 'Confirm low oxygen before cautery.',
+  }),
+];

@@ -1,0 +1,21 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { buildServerUpdate } from './serverUpdate.js';
+
+/**
+ * Writes a synced record as clients do, so that they pull the change and merge with it.
+ * `getValues(data, transaction)` returns the top-level fields to set, or null to write nothing;
+ * `data` is undefined for a missing record. Resolves to whether the record was written.
+ */
+export function updateSyncedRecord(reference, getValues) {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const data = (await transaction.get(reference)).data();
+    const values = await getValues(data, transaction);
+    if (!values) return false;
+    transaction.update(reference, {
+      ...buildServerUpdate(data, values, Date.now()),
+      syncedAt: FieldValue.serverTimestamp(),
+    });
+    return true;
+  });
+}

@@ -1,0 +1,69 @@
+import './backend.mjs';
+
+import { randomUUID } from 'node:crypto';
+
+import { getAdminClient } from '../../dev/seed/adminClient.mjs';
+import { addProcedureIds, writeRecords } from '../../dev/seed/writeRecords.mjs';
+import { findOrCreateAccount, issueSignInToken } from '../../functions/src/auth/accounts.js';
+import { updateSyncedRecord } from '../../functions/src/syncedRecords.js';
+
+export function createEmail() {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Record ids are global, so each account's fixtures get its uid as a prefix. */
+function prefixIds(record, getId) {
+  const entries = Object.entries(record).map(([name, value]) => {
+    if (name.endsWith('Ids')) return [name, value.map(getId)];
+    return [name, (name === 'id' || name.endsWith('Id')) && value ? getId(value) : value];
+  });
+  return Object.fromEntries(entries);
+}
+
+/**
+ * Creates an account that holds `records`, such as `{ surgeons: [{ id: 'ortiz', … }] }`, and
+ * returns helpers that act on the server. `getId` turns a fixture's id into the stored one.
+ */
+export async function createAccount(records = {}, email = createEmail()) {
+  const dependencies = getAdminClient();
+  const { firestore, auth } = dependencies;
+  const uid = await findOrCreateAccount(dependencies, email);
+  const getId = (fixtureId) => `${uid}-${fixtureId}`;
+  const getReference = (collection, fixtureId) =>
+    firestore.collection(collection).doc(getId(fixtureId));
+
+  async function addRecords({ surgeons = [], ...otherRecords }) {
+    const linkedRecords = {
+      ...otherRecords,
+      surgeons: addProcedureIds(surgeons, otherRecords.procedures ?? []),
+    };
+    const entries = Object.entries(linkedRecords).map(([collection, fixtures]) => [
+      collection,
+      fixtures.map((fixture) => prefixIds(fixture, getId)),
+    ]);
+    await writeRecords(firestore, uid, Object.fromEntries(entries));
+  }
+
+  await addRecords(records);
+  return {
+    uid,
+    email,
+    getId,
+    addRecords,
+    issueSignInToken: () => issueSignInToken(dependencies, uid),
+    setDisabled: (disabled) => auth.updateUser(uid, { disabled }),
+    readProfile: async () => (await firestore.doc(`users/${uid}`).get()).data(),
+    updateProfile: (values) => firestore.doc(`users/${uid}`).update(values),
+    readRecord: async (collection, fixtureId) =>
+      (await getReference(collection, fixtureId).get()).data(),
+
+    async listRecords(collection) {
+      const snapshot = await firestore.collection(collection).where('ownerId', '==', uid).get();
+      return snapshot.docs.map((document) => document.data());
+    },
+
+    /** Changes a record as another device would. */
+    updateRecord: (collection, fixtureId, values) =>
+      updateSyncedRecord(getReference(collection, fixtureId), () => values),
+  };
+}

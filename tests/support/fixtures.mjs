@@ -1,0 +1,28 @@
+export const ORTIZ = {
+  id: 'ortiz',
+  firstName: 'Lena',
+  lastName: 'Ortiz',
+  specialty: 'Orthopedics',
+  hospital: 'Mercy General',
+  phone: '(555) 010-4471 x12',
+  email: 'l.ortiz@example.org',
+  gloveSize: '6.5',
+  generalPreferences: 'Likes the room cold.',
+};
+
+export const CHEN = { id: 'chen', firstName: 'Wei', lastName: 'Chen', specialty: 'Vascular' };
+
+export const KNEE_CARD = {
+  id: 'knee',
+  title: 'Total knee arthroplasty',
+  code: '27447',
+  surgeonIds: ['ortiz'],
+  sections: { instruments: 'Major ortho tray\nBent Hohmann x2', sutures: '2-0 Vicryl CT-1' },
+};
+
+export const HIP_CARD = {
+  id: 'hip',
+  title: 'Total hip, anterior',
+  surgeonIds: ['ortiz'],
+  sections: { positioning: 'Supine on the traction table' },
+};
