@@ -1,0 +1,27 @@
+import { ErrorBoundary } from '@sentry/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppearanceProvider } from './AppearanceProvider';
+import { ErrorScreen } from './ErrorScreen';
+import { SessionRouter } from './SessionRouter';
+import { ServicesContext } from '../services/hooks';
+
+export function App({ services }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <AppearanceProvider>
+              <ErrorBoundary fallback={({ resetError }) => <ErrorScreen onRetry={resetError} />}>
+                <SessionRouter />
+              </ErrorBoundary>
+            </AppearanceProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

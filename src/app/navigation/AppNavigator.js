@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { linking } from './linking';
+import { NavigatorLayout } from './NavigatorLayout';
+import { STACK_ROUTES } from './routes';
+import { ScreenLayout } from './ScreenLayout';
+import { TabNavigator } from './TabNavigator';
+import { joinDetails } from '../../domain/text';
+import { resetPageLocation } from '../../services/device/pageLocation';
+import { useSignOutListener } from '../../services/hooks';
+import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
+import { useTheme } from '../../shared/theme';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { formatter: (options) => joinDetails(options?.title, 'Scrubfolio') };
+
+function useNavigationTheme() {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+export function AppNavigator() {
+  const isWideLayout = useIsWideLayout();
+  const navigationTheme = useNavigationTheme();
+  useSignOutListener(resetPageLocation);
+
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <NavigatorLayout {...props} />}
+        screenLayout={(props) => <ScreenLayout {...props} />}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map(({ name, component, isDialog }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ presentation: isDialog && isWideLayout ? 'transparentModal' : 'card' }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,69 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { Modal, View } from 'react-native';
+
+import { getRouteDefinition } from './routes';
+import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
+import { createThemedStyles, radii, spacing } from '../../shared/theme';
+import { ToastOutlet } from '../../shared/toasts/ToastOutlet';
+
+// The portal's stack grows with the browser's history, so only its top screens stay mounted.
+const MAX_MOUNTED_SCREEN_COUNT = 4;
+const TOAST_OFFSET_ABOVE_FOOTER = 88;
+const TOAST_OFFSET_ABOVE_ADD_BUTTON = 152;
+
+/** Wraps every stack screen: adds the toast, and the dialog frame on the wide portal. */
+export function ScreenLayout({ route, navigation, options, children }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isWideLayout = useIsWideLayout();
+  const isNearTop = useNavigationState((state) =>
+    state.routes.slice(-MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === route.key),
+  );
+  if (isWideLayout && !isNearTop) return null;
+
+  const { isDialog, isFullScreen } = getRouteDefinition(route.name) ?? {};
+  const hasAddButton = route.name === 'Tabs' && !isWideLayout;
+  const toast = isFocused && (
+    <ToastOutlet
+      bottomOffset={hasAddButton ? TOAST_OFFSET_ABOVE_ADD_BUTTON : TOAST_OFFSET_ABOVE_FOOTER}
+    />
+  );
+
+  if (isWideLayout && isDialog) {
+    return (
+      <Modal
+        transparent
+        visible={isFocused}
+        aria-label={options.title}
+        onRequestClose={navigation.goBack}
+      >
+        <View style={styles.overlay}>
+          <View style={isFullScreen ? styles.screen : styles.dialog}>{children}</View>
+          {toast}
+        </View>
+      </Modal>
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      {children}
+      {toast}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1 },
+  overlay: { flex: 1, justifyContent: 'center', backgroundColor: colors.scrim },
+  dialog: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: 640,
+    minHeight: 420,
+    marginVertical: spacing.xxl,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
+}));

@@ -1,0 +1,90 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { TABS } from './routes';
+import { useSyncStatus } from '../../features/sync-status/useSyncStatus';
+import { AppText } from '../../shared/components/AppText';
+import { GradientSurface } from '../../shared/components/GradientSurface';
+import { Icon } from '../../shared/components/Icon';
+import { Logo } from '../../shared/components/Logo';
+import { Touchable } from '../../shared/components/Touchable';
+import { createThemedStyles, radii, spacing } from '../../shared/theme';
+
+function SidebarItem({ label, icon, routeName, params, isActive = false, variant = 'rowTitle' }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  // Pushing, even for a tab, keeps the stack in step with the browser's history.
+  const openRoute = () => navigation.dispatch(StackActions.push(routeName, params));
+
+  return (
+    <Touchable
+      aria-current={isActive && 'page'}
+      onPress={openRoute}
+      style={[styles.item, isActive && styles.activeItem]}
+    >
+      <Icon icon={icon} />
+      <AppText variant={variant} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function SyncStatusItem() {
+  const { title, icon } = useSyncStatus();
+  return <SidebarItem label={title} icon={icon} routeName="SyncStatus" variant="secondary" />;
+}
+
+export const Sidebar = memo(function Sidebar({ activeSection }) {
+  const styles = useStyles();
+  return (
+    <GradientSurface role="navigation" style={styles.sidebar}>
+      <View style={styles.brand}>
+        <Logo size={36} />
+        <AppText variant="heading">Scrubfolio</AppText>
+      </View>
+      {TABS.map(({ name, icon }) => (
+        <SidebarItem
+          key={name}
+          label={name}
+          icon={icon}
+          routeName="Tabs"
+          params={{ screen: name }}
+          isActive={name === activeSection}
+        />
+      ))}
+      <View style={styles.spacer} />
+      <SidebarItem
+        label="Settings"
+        icon={Settings}
+        routeName="Settings"
+        isActive={activeSection === 'Settings'}
+      />
+      <SyncStatusItem />
+    </GradientSurface>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  sidebar: { width: 232, gap: spacing.xs, padding: spacing.md, paddingVertical: spacing.xxl },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xl,
+    paddingHorizontal: spacing.md,
+  },
+  item: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+  },
+  activeItem: { backgroundColor: colors.accentTint },
+  label: { flexShrink: 1 },
+  spacer: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import FunnelX from 'lucide-react-native/icons/funnel-x';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FilterChip } from './FilterChip';
+import { ProcedureRow } from './ProcedureRow';
+import { selectSortedSurgeons } from '../../../domain/selectors';
+import { useCollection } from '../../../services/hooks';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { GroupedList } from '../../../shared/components/GroupedList';
+import { WrappingRow } from '../../../shared/components/WrappingRow';
+import { spacing } from '../../../shared/theme';
+import { buildSurgeonOption } from '../../records/recordOptions';
+
+export function FilteredProcedureList({ procedures }) {
+  const [surgeonId, setSurgeonId] = useState(null);
+  const surgeons = useCollection('surgeons');
+  const surgeonOptions = useMemo(
+    () => selectSortedSurgeons(surgeons).map(buildSurgeonOption),
+    [surgeons],
+  );
+  const items = procedures.filter(
+    (procedure) => surgeonId === null || procedure.surgeonIds.includes(surgeonId),
+  );
+
+  function clearFilters() {
+    setSurgeonId(null);
+  }
+
+  return (
+    <>
+      <WrappingRow style={styles.filters}>
+        <FilterChip
+          title="Filter by surgeon"
+          anyLabel="All surgeons"
+          options={surgeonOptions}
+          selectedId={surgeonId}
+          onChange={setSurgeonId}
+        />
+      </WrappingRow>
+      {items.length > 0 ? (
+        <GroupedList
+          groups={[{ key: 'procedures', items }]}
+          renderItem={(procedure) => <ProcedureRow procedure={procedure} />}
+        />
+      ) : (
+        <EmptyState
+          icon={FunnelX}
+          title="No cards match"
+          message="None of your cards fits these filters."
+          actions={[{ label: 'Clear filters', onPress: clearFilters }]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

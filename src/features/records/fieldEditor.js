@@ -1,0 +1,92 @@
+import debounce from 'lodash/debounce';
+import { createStore } from 'zustand/vanilla';
+
+import { getFieldValue } from '../../domain/changes';
+import { COLLECTIONS } from '../../domain/collections';
+import { buildRevisionChanges } from '../../domain/revisions';
+import { DRAFT_PREFIX } from '../../services/store/storageLayout';
+
+const AUTOSAVE_DELAY_MS = 800;
+const AUTOSAVE_MAX_DELAY_MS = 5_000;
+
+/**
+ * Edits one text field of a record. From focus to blur the editor holds the text itself, so an
+ * incoming change cannot replace it. Text over the limit is stored as a draft on the device.
+ * `buildCreationChanges`, if given, creates the record on the first save.
+ */
+export function createFieldEditor(store, { collection, recordId, field, buildCreationChanges }) {
+  const { maxLength } = COLLECTIONS[collection].textFields[field];
+  const draftName = `${DRAFT_PREFIX}${collection}/${recordId}/${field}`;
+  // `edit` is null while the field shows the store's value.
+  const state = createStore(() => ({
+    edit: store.getState().deviceValues[draftName] ?? null,
+    isFocused: false,
+    isSaved: false,
+  }));
+  const scheduleSave = debounce(saveText, AUTOSAVE_DELAY_MS, { maxWait: AUTOSAVE_MAX_DELAY_MS });
+
+  function getOrStartEdit() {
+    const { edit } = state.getState();
+    if (edit) return edit;
+    const record = store.getRecord(collection, recordId);
+    const text = record ? getFieldValue(record, field) : '';
+    const baseUpdatedAt = record?.fieldUpdatedAt[field] ?? null;
+    return { text, savedText: text, baseUpdatedAt, needsRevision: text !== '' };
+  }
+
+  function buildEditChanges({ text, savedText, baseUpdatedAt, needsRevision }) {
+    const target = { collection, recordId, field };
+    const revision = { ...target, text: savedText, textUpdatedAt: baseUpdatedAt, reason: 'edit' };
+    const isNewRecord = buildCreationChanges && !store.getRecord(collection, recordId);
+    return [
+      { ...target, value: text, baseUpdatedAt },
+      ...(isNewRecord ? buildCreationChanges() : []),
+      ...(needsRevision ? buildRevisionChanges(revision, Date.now()) : []),
+    ];
+  }
+
+  function saveText() {
+    scheduleSave.cancel();
+    const { edit } = state.getState();
+    if (!edit) return;
+    if (edit.text.length > maxLength) {
+      store.setDeviceValue(draftName, edit);
+      return;
+    }
+    if (edit.text !== edit.savedText) {
+      const [{ updatedAt }] = store.commitChanges(buildEditChanges(edit)).changes;
+      state.setState({
+        edit: {
+          text: edit.text,
+          savedText: edit.text,
+          baseUpdatedAt: updatedAt,
+          needsRevision: false,
+        },
+      });
+      store.flushWrites().then((isSaved) => state.setState({ isSaved }));
+    }
+    store.setDeviceValue(draftName, null);
+  }
+
+  return {
+    state,
+    maxLength,
+    saveText,
+
+    handleFocus() {
+      state.setState({ edit: getOrStartEdit(), isFocused: true, isSaved: false });
+    },
+
+    handleChangeText(text) {
+      state.setState({ edit: { ...getOrStartEdit(), text }, isSaved: false });
+      scheduleSave();
+    },
+
+    handleBlur() {
+      saveText();
+      const { edit } = state.getState();
+      const hasDraft = edit !== null && edit.text !== edit.savedText;
+      state.setState({ edit: hasDraft ? edit : null, isFocused: false });
+    },
+  };
+}

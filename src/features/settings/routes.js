@@ -1,0 +1,5 @@
+import { SettingsScreen } from './screens/SettingsScreen';
+
+export const settingsRoutes = [
+  { name: 'Settings', path: 'settings', section: 'Settings', component: SettingsScreen },
+];

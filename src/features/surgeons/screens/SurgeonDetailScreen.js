@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { formatSurgeonName, getSurgeonInitials } from '../../../domain/surgeonName';
+import { joinDetails } from '../../../domain/text';
+import { Avatar } from '../../../shared/components/Avatar';
+import { useDialog } from '../../../shared/dialogs/useDialog';
+import { DetailScreen } from '../../../shared/layout/DetailScreen';
+import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { RecordGuard } from '../../records/components/RecordGuard';
+import { ContactCard } from '../components/ContactCard';
+import { LinkedProcedures } from '../components/LinkedProcedures';
+import { PreferencesSection } from '../components/PreferencesSection';
+import { useSurgeonActions } from '../useSurgeonActions';
+
+function SurgeonDetail({ surgeon }) {
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const actions = useSurgeonActions(surgeon);
+  const title = formatSurgeonName(surgeon);
+  const params = { surgeonId: surgeon.id };
+
+  return (
+    <DetailScreen
+      title={title}
+      subtitle={joinDetails(surgeon.specialty, surgeon.hospital)}
+      leading={<Avatar initials={getSurgeonInitials(surgeon)} size={64} isFilled />}
+      headerActions={[
+        {
+          label: 'More actions',
+          icon: Ellipsis,
+          onPress: () => dialog.showMenu({ title, actions }),
+        },
+      ]}
+      footerActions={[
+        { label: 'Edit', icon: Pencil, onPress: () => navigation.navigate('SurgeonEdit', params) },
+      ]}
+    >
+      <ScreenScrollView>
+        <ContactCard surgeon={surgeon} />
+        <PreferencesSection surgeon={surgeon} />
+        <LinkedProcedures surgeon={surgeon} />
+      </ScreenScrollView>
+    </DetailScreen>
+  );
+}
+
+export function SurgeonDetailScreen({ route }) {
+  return (
+    <RecordGuard collection="surgeons" recordId={route.params.surgeonId}>
+      {(surgeon) => <SurgeonDetail surgeon={surgeon} />}
+    </RecordGuard>
+  );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { Chip } from './Chip';
+import { WrappingRow } from './WrappingRow';
+
+/** A single choice among `options`, each `{ value, label }`. */
+export function ChipGroup({ label, options, value, onChange }) {
+  return (
+    <WrappingRow role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.chip}
+        />
+      ))}
+    </WrappingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

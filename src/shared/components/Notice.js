@@ -1,0 +1,51 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { WrappingRow } from './WrappingRow';
+
+/** An inline message. Each of `actions` is `{ label, onPress }`. */
+export function Notice({ title, message, icon = Info, tone = 'info', actions = [], style }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+      <Icon icon={icon} color={tone} />
+      <View style={styles.content}>
+        <AppText role={tone === 'danger' ? 'alert' : undefined} variant="secondary" color={tone}>
+          {Boolean(title) && (
+            <AppText variant="secondaryStrong" color={tone}>{`${title} `}</AppText>
+          )}
+          {message}
+        </AppText>
+        {actions.length > 0 && (
+          <WrappingRow style={styles.actions}>
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                variant="text"
+                tone={tone}
+                style={styles.action}
+                {...action}
+              />
+            ))}
+          </WrappingRow>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  content: { flex: 1 },
+  actions: { rowGap: 0, marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  action: { flexShrink: 1 },
+});

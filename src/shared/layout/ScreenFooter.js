@@ -1,0 +1,40 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../components/Button';
+import { WrappingRow } from '../components/WrappingRow';
+import { createThemedStyles, spacing } from '../theme';
+
+/** Renders `actions`, each a set of Button props. The last one is the main action. */
+export function ActionButtons({ actions, buttonStyle }) {
+  return actions.map((action, actionIndex) => (
+    <Button
+      key={action.label}
+      variant={actionIndex === actions.length - 1 ? 'filled' : 'tinted'}
+      style={buttonStyle}
+      {...action}
+    />
+  ));
+}
+
+export function ScreenFooter({ actions }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (actions.length === 0) return null;
+  return (
+    <WrappingRow style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ActionButtons actions={actions} buttonStyle={styles.button} />
+    </WrappingRow>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

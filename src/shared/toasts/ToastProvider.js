@@ -1,0 +1,33 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const DURATION_MS = 4_000;
+const DURATION_WITH_ACTION_MS = 8_000;
+
+export const CurrentToastContext = createContext(null);
+const ShowToastContext = createContext(null);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ShowToastContext>
+  );
+}
+
+/** Returns `showToast({ message, action })`, where the optional `action` is `{ label, onPress }`. */
+export function useToast() {
+  return useContext(ShowToastContext);
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { readSignInCode } from './app';
+
+/** Waits for the control with `role` and `name` and presses it. */
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+export const pressTab = (name) => pressControl('tab', name);
+
+/** Focuses the field labelled `label`, replaces its text and blurs it. */
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Replaces the text of the field labelled `label` and leaves it focused. */
+export async function typeWithoutBlur(label, text) {
+  const field = await screen.findByLabelText(label);
+  fireEvent(field, 'focus');
+  fireEvent.changeText(field, text);
+}
+
+export async function runRowAction(rowName, actionName) {
+  const row = await screen.findByRole('button', { name: rowName });
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function chooseMenuAction(name) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+export function findHeading(name) {
+  return screen.findByRole('heading', { name });
+}
+
+export async function requestCode(email) {
+  await fillField('E-mail address', email);
+  await pressButton('E-mail me a code');
+  await screen.findByLabelText('6-digit code');
+}
+
+export async function signInWithCode(email) {
+  await requestCode(email);
+  await fillField('6-digit code', await readSignInCode(email));
+  await findHeading('Surgeons');
+}
+
+/** Signs out from the Settings screen. */
+export async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await findHeading('Scrubfolio');
+}

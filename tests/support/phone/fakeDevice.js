@@ -1,0 +1,26 @@
+import { EventEmitter } from 'node:events';
+
+function createInitialState() {
+  return {
+    events: new EventEmitter().setMaxListeners(0),
+    networkType: 'WIFI',
+    wakeLockTags: new Set(),
+    openedUrls: [],
+    canOpenUrls: true,
+    clipboardText: '',
+    isModalPresented: false,
+  };
+}
+
+/** The state of the phone under test. The fakes in __mocks__ read and change it. */
+export const fakeDevice = createInitialState();
+
+export function resetFakeDevice() {
+  Object.assign(fakeDevice, createInitialState());
+}
+
+export function addDeviceListener(eventName, listener) {
+  const { events } = fakeDevice;
+  events.on(eventName, listener);
+  return { remove: () => events.off(eventName, listener) };
+}

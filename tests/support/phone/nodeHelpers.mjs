@@ -1,0 +1,5 @@
+export { createAccount, createEmail } from '../accounts.mjs';
+export { readSignInCode } from '../inbox.mjs';
+export { startNetworkProxy } from './networkProxy.mjs';
+
+export const fetchGlobals = { fetch, Headers, Request, Response, AbortController };

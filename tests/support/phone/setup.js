@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import NodeXmlHttpRequest from 'xhr2';
+
+import { addDeviceListener, resetFakeDevice } from './fakeDevice';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
+
+// FlashList renders nothing until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
+/** The Firestore SDK sends an empty string as the body of a GET, which xhr2 warns about. */
+class XmlHttpRequest extends NodeXmlHttpRequest {
+  send(body) {
+    super.send(body || null);
+  }
+}
+
+Object.assign(global, global.nodeHelpers.fetchGlobals, { XMLHttpRequest: XmlHttpRequest });
+AppState.addEventListener = (_eventName, listener) => addDeviceListener('appState', listener);
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  // Storage and the emulators update the screen at times that no act() call can enclose.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  resetFakeDevice();
+  await AsyncStorage.clear();
+});

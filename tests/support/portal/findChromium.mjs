@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { SetupError } from '../../../dev/scripts/prerequisites.mjs';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
+export function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath)
+    throw new SetupError('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}

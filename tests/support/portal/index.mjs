@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { getAdminClient } from '../../../dev/seed/adminClient.mjs';
+import { hashKey } from '../../../functions/src/hashKey.js';
+import { createAccount } from '../accounts.mjs';
+import { readSignInCode } from '../inbox.mjs';
+
+export { expect, test } from '@playwright/test';
+export { createAccount, createEmail } from '../accounts.mjs';
+export * from '../fixtures.mjs';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** Signs in with an e-mailed code on the Sign-in screen that `page` shows. */
+export async function signInWithCode(page, email) {
+  // Every test browser has the same client address, and together they would exceed its limit.
+  await getAdminClient()
+    .firestore.doc(`rateLimits/${hashKey('sendsPerClient:unknown')}`)
+    .delete();
+
+  await getField(page, 'E-mail address').fill(email);
+  await getButton(page, 'E-mail me a code').click();
+  const codeField = getField(page, '6-digit code');
+  await codeField.waitFor();
+  await codeField.fill(await readSignInCode(email));
+  await expect(codeField).toBeHidden();
+}
+
+/** Replaces each `:name` in `path` with the stored id of the fixture `name`. */
+export function resolvePath(account, path) {
+  return path.replace(/:([\w-]+)/g, (_match, fixtureId) => account.getId(fixtureId));
+}
+
+export async function openAs(page, account, path = '/') {
+  await page.goto(resolvePath(account, path));
+  await signInWithCode(page, account.email);
+}
+
+/** Opens `path` signed in to a new account that holds `records`. Returns the account. */
+export async function openSignedIn(page, records, path) {
+  const account = await createAccount(records);
+  await openAs(page, account, path);
+  return account;
+}
