@@ -1,4 +1,6 @@
 import { getAdminClient } from './adminClient.mjs';
+import { buildNotes } from './journal.mjs';
+import { buildAppointments } from './schedule.mjs';
 import { PROCEDURES } from './procedures.mjs';
 import { SURGEONS } from './surgeons.mjs';
 import { addProcedureIds, writeRecords } from './writeRecords.mjs';
@@ -19,5 +21,7 @@ export async function seedDemoData() {
   await writeRecords(firestore, uid, {
     surgeons: addProcedureIds(SURGEONS, PROCEDURES),
     procedures: PROCEDURES,
+    appointments: buildAppointments(Date.now()),
+    journalNotes: buildNotes(Date.now()),
   });
 }

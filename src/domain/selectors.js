@@ -25,6 +25,10 @@ export const selectSortedProcedures = memoizeByIdentity((procedures) =>
   sortBy(selectActiveRecords(procedures), getProcedureSortKey),
 );
 
+export const selectSortedNotes = memoizeByIdentity((notes) =>
+  sortBy(selectActiveRecords(notes), (note) => -note.createdAt),
+);
+
 function selectActiveByIds(records, ids) {
   return ids.map((id) => records.get(id)).filter((record) => record && !record.deleted);
 }

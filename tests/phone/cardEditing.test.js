@@ -102,7 +102,7 @@ test('acceptance 7: an offline edit of preferences shows "Pending sync" until it
   expect(screen.getByText('Pending sync')).toBeVisible();
   connectNetwork();
 
-  await waitFor(() => expect(screen.queryByText('Pending sync')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Pending sync')).not.toBeOnTheScreen());
   expect(await account.readRecord('surgeons', 'ortiz')).toMatchObject({
     generalPreferences: 'No music.',
   });
@@ -119,7 +119,9 @@ test('a failed storage write is shown until a retry succeeds', async () => {
 
   await pressButton('Try again');
 
-  await waitFor(() => expect(screen.queryByText(/Couldn’t save to this device/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/Couldn’t save to this device/)).not.toBeOnTheScreen(),
+  );
 });
 
 describe('a change that the rules refuse', () => {

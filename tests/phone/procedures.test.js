@@ -53,7 +53,7 @@ describe('linking from a surgeon', () => {
     await pressButton(/Total knee/);
 
     expect(await screen.findByLabelText('Sutures')).toHaveDisplayValue(KNEE_CARD.sections.sutures);
-    expect(screen.queryByText(/Dr. Ortiz/)).toBeNull();
+    expect(screen.queryByText(/Dr. Ortiz/)).not.toBeOnTheScreen();
   });
 });
 
@@ -119,6 +119,6 @@ test('the list filters by surgeon', async () => {
   await pressButton(/Filter by surgeon/);
   await pressButton(/Dr. Wei Chen/);
 
-  await waitFor(() => expect(screen.queryByText(KNEE_CARD.title)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(KNEE_CARD.title)).not.toBeOnTheScreen());
   expect(screen.getByText(HIP_CARD.title)).toBeVisible();
 });

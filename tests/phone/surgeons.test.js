@@ -101,7 +101,7 @@ describe('the list', () => {
   test('has no A–Z index with 30 surgeons', async () => {
     await launchSignedIn({ surgeons: buildSurgeons(30) });
 
-    expect(screen.queryByLabelText('A to Z index')).toBeNull();
+    expect(screen.queryByLabelText('A to Z index')).not.toBeOnTheScreen();
   });
 
   test('has an A–Z index with 31 surgeons', async () => {

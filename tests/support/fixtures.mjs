@@ -20,6 +20,15 @@ export const KNEE_CARD = {
   sections: { instruments: 'Major ortho tray\nBent Hohmann x2', sutures: '2-0 Vicryl CT-1' },
 };
 
+export const KNEE_CASE = {
+  id: 'case',
+  startAt: new Date(new Date().setDate(new Date().getDate() + 2)).setHours(7, 30, 0, 0),
+  durationMin: 120,
+  surgeonId: 'ortiz',
+  procedureId: 'knee',
+  location: 'OR 4',
+};
+
 export const HIP_CARD = {
   id: 'hip',
   title: 'Total hip, anterior',

@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
+import { SessionTasks } from '../SessionTasks';
 import { linking } from './linking';
 import { NavigatorLayout } from './NavigatorLayout';
 import { STACK_ROUTES } from './routes';
@@ -31,10 +32,16 @@ function useNavigationTheme() {
 export function AppNavigator() {
   const isWideLayout = useIsWideLayout();
   const navigationTheme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   useSignOutListener(resetPageLocation);
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={(props) => <NavigatorLayout {...props} />}
@@ -50,6 +57,7 @@ export function AppNavigator() {
           />
         ))}
       </Stack.Navigator>
+      {isReady && <SessionTasks />}
     </NavigationContainer>
   );
 }

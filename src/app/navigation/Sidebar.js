@@ -10,18 +10,23 @@ import { GradientSurface } from '../../shared/components/GradientSurface';
 import { Icon } from '../../shared/components/Icon';
 import { Logo } from '../../shared/components/Logo';
 import { Touchable } from '../../shared/components/Touchable';
+import { useKeyboardShortcut } from '../../shared/hooks/useKeyboardShortcut';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
+
+/** Pushing, even for a tab, keeps the stack in step with the browser's history. */
+function usePushRoute() {
+  const navigation = useNavigation();
+  return (routeName, params) => navigation.dispatch(StackActions.push(routeName, params));
+}
 
 function SidebarItem({ label, icon, routeName, params, isActive = false, variant = 'rowTitle' }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  // Pushing, even for a tab, keeps the stack in step with the browser's history.
-  const openRoute = () => navigation.dispatch(StackActions.push(routeName, params));
+  const pushRoute = usePushRoute();
 
   return (
     <Touchable
       aria-current={isActive && 'page'}
-      onPress={openRoute}
+      onPress={() => pushRoute(routeName, params)}
       style={[styles.item, isActive && styles.activeItem]}
     >
       <Icon icon={icon} />
@@ -39,6 +44,11 @@ function SyncStatusItem() {
 
 export const Sidebar = memo(function Sidebar({ activeSection }) {
   const styles = useStyles();
+  const pushRoute = usePushRoute();
+  useKeyboardShortcut('/', () => {
+    if (activeSection !== 'Search') pushRoute('Tabs', { screen: 'Search' });
+  });
+
   return (
     <GradientSurface role="navigation" style={styles.sidebar}>
       <View style={styles.brand}>

@@ -1,3 +1,10 @@
+import Search from 'lucide-react-native/icons/search';
+
+import { journalRoutes } from '../../features/journal/routes';
+import { JournalScreen } from '../../features/journal/screens/JournalScreen';
+import { scheduleRoutes } from '../../features/schedule/routes';
+import { ScheduleScreen } from '../../features/schedule/screens/ScheduleScreen';
+import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import { procedureRoutes } from '../../features/procedures/routes';
 import { ProcedureListScreen } from '../../features/procedures/screens/ProcedureListScreen';
 import { RECORD_TYPES } from '../../features/records/recordTypes';
@@ -22,6 +29,27 @@ export const TABS = [
     component: ProcedureListScreen,
     hint: { title: 'Choose a card', message: 'It opens here, ready to read or edit.' },
   },
+  {
+    name: 'Schedule',
+    path: 'schedule',
+    icon: RECORD_TYPES.appointments.icon,
+    component: ScheduleScreen,
+    hint: { title: 'Choose a case', message: 'Its time, room, card and notes open here.' },
+  },
+  {
+    name: 'Journal',
+    path: 'journal',
+    icon: RECORD_TYPES.journalNotes.icon,
+    component: JournalScreen,
+    hint: { title: 'Choose a note', message: 'It opens here and saves as you type.' },
+  },
+  {
+    name: 'Search',
+    path: 'search',
+    icon: Search,
+    component: SearchScreen,
+    hint: { title: 'Choose a result', message: 'Press / on any screen to search.' },
+  },
 ];
 
 /**
@@ -32,6 +60,8 @@ export const TABS = [
 export const STACK_ROUTES = [
   ...surgeonRoutes,
   ...procedureRoutes,
+  ...scheduleRoutes,
+  ...journalRoutes,
   ...settingsRoutes,
   ...syncStatusRoutes,
 ];

@@ -34,13 +34,16 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
     return { text, savedText: text, baseUpdatedAt, needsRevision: text !== '' };
   }
 
+  function buildMissingRecordChanges() {
+    return store.getRecord(collection, recordId) ? [] : buildCreationChanges();
+  }
+
   function buildEditChanges({ text, savedText, baseUpdatedAt, needsRevision }) {
     const target = { collection, recordId, field };
     const revision = { ...target, text: savedText, textUpdatedAt: baseUpdatedAt, reason: 'edit' };
-    const isNewRecord = buildCreationChanges && !store.getRecord(collection, recordId);
     return [
       { ...target, value: text, baseUpdatedAt },
-      ...(isNewRecord ? buildCreationChanges() : []),
+      ...buildMissingRecordChanges(),
       ...(needsRevision ? buildRevisionChanges(revision, Date.now()) : []),
     ];
   }
@@ -50,6 +53,8 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
     const { edit } = state.getState();
     if (!edit) return;
     if (edit.text.length > maxLength) {
+      // A draft is reachable only through its record.
+      store.commitChanges(buildMissingRecordChanges());
       store.setDeviceValue(draftName, edit);
       return;
     }

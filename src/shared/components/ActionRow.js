@@ -26,7 +26,12 @@ export function ActionRow({ itemId, actions, ...props }) {
   if (isWideLayout) {
     return (
       <View style={[styles.container, isSelected && styles.selected]}>
-        <ListRow aria-current={isSelected} trailing={null} {...props} style={styles.row} />
+        <ListRow
+          aria-current={isSelected}
+          trailing={null}
+          {...props}
+          style={[styles.row, props.style]}
+        />
         <IconButton
           isPlain
           icon={Ellipsis}

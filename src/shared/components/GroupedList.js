@@ -15,6 +15,7 @@ function flattenGroups(groups) {
       type: 'row',
       key: `${key}-${item.id}`,
       item,
+      groupKey: key,
       isFirst: index === 0,
       isLast: index === items.length - 1,
     })),
@@ -54,7 +55,7 @@ export function GroupedList({
     return (
       <View style={[styles.row, startsCard && styles.firstRow, endsCard && styles.lastRow]}>
         {!startsCard && <Divider indent={dividerIndent} />}
-        {renderItem(entry.item)}
+        {renderItem(entry.item, entry.groupKey)}
       </View>
     );
   }

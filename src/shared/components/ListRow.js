@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
  */
 export function ListRow({
   title,
+  titleDetail,
   subtitle,
   icon,
   tone = 'accent',
@@ -28,9 +29,20 @@ export function ListRow({
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="rowTitle"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            style={styles.text}
+          >
+            {title}
+          </AppText>
+          {titleDetail && (
+            <AppText variant="secondary" color="textSecondary">
+              {titleDetail}
+            </AppText>
+          )}
+        </View>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
@@ -55,4 +67,5 @@ const styles = StyleSheet.create({
     outlineOffset: -4,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -1,6 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { readSignInCode } from './app';
+import { fakeDevice } from './fakeDevice';
 
 /** Waits for the control with `role` and `name` and presses it. */
 export async function pressControl(role, name) {
@@ -30,6 +33,28 @@ export async function runRowAction(rowName, actionName) {
 export async function chooseMenuAction(name) {
   await pressButton('More actions');
   await pressButton(name);
+}
+
+/** Chooses the option with `value` in a PickerInput: from a sheet on iOS, directly on Android. */
+export async function choosePickerValue(label, value) {
+  if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}:`));
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === label);
+  act(() => picker.props.onValueChange(value));
+  if (Platform.OS === 'ios') await pressButton('Done');
+  await waitFor(() => expect(fakeDevice.isModalPresented).toBe(false));
+}
+
+export async function chooseDateTime(label, date) {
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByLabelText(label), 'change', {
+      nativeEvent: { timestamp: date.getTime() },
+    });
+  } else {
+    fakeDevice.androidPickerDate = date;
+    await pressButton(new RegExp(`^${label}:`));
+  }
 }
 
 export function findHeading(name) {

@@ -9,6 +9,16 @@ function createInitialState() {
     canOpenUrls: true,
     clipboardText: '',
     isModalPresented: false,
+    uses24HourClock: false,
+    permissions: { calendar: true, camera: true, notifications: true },
+    calendars: [
+      { id: 'holidays', allowsModifications: false, isVisible: true, isPrimary: false },
+      { id: 'personal', allowsModifications: true, isVisible: true, isPrimary: true },
+    ],
+    calendarEvents: new Map(),
+    scheduledNotifications: new Map(),
+    lastNotificationResponse: null,
+    androidPickerDate: null,
   };
 }
 

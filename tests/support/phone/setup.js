@@ -17,6 +17,13 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  jest.requireActual('./fakeAndroidPicker').createAndroidPicker('dateSetAction'),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  jest.requireActual('./fakeAndroidPicker').createAndroidPicker('timeSetAction'),
+);
+
 // FlashList renders nothing until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

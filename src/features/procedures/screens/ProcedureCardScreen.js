@@ -6,6 +6,7 @@ import { useCollection } from '../../../services/hooks';
 import { Badge } from '../../../shared/components/Badge';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useKeepAwakeWhileFocused } from '../../records/useKeepAwakeWhileFocused';
 import { SectionGrid } from '../components/SectionGrid';
@@ -33,6 +34,7 @@ function ProcedureCard({ procedure, sectionKey }) {
           highlightedKey={sectionKey}
           scrollViewRef={scrollViewRef}
         />
+        <LinkedNotes linkField="procedureId" links={{ procedureId: procedure.id }} />
       </ScreenScrollView>
     </DetailScreen>
   );

@@ -39,13 +39,17 @@ function UnavailableRecord({ collection, record }) {
   );
 }
 
-/** Renders the screen `children(record)`, or one that says why the record is unavailable. */
-export function RecordGuard({ collection, recordId, children }) {
-  const record = useRecord(collection, recordId);
-  if (record && !record.deleted) return <Fragment key={recordId}>{children(record)}</Fragment>;
+export function UnavailableRecordScreen({ collection, record }) {
   return (
     <PlainScreen title={RECORD_TYPES[collection].label}>
       <UnavailableRecord collection={collection} record={record} />
     </PlainScreen>
   );
+}
+
+/** Renders the screen `children(record)`, or one that says why the record is unavailable. */
+export function RecordGuard({ collection, recordId, children }) {
+  const record = useRecord(collection, recordId);
+  if (record && !record.deleted) return <Fragment key={recordId}>{children(record)}</Fragment>;
+  return <UnavailableRecordScreen collection={collection} record={record} />;
 }

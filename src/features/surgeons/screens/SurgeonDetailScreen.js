@@ -8,6 +8,7 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { useDialog } from '../../../shared/dialogs/useDialog';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { ContactCard } from '../components/ContactCard';
 import { LinkedProcedures } from '../components/LinkedProcedures';
@@ -41,6 +42,7 @@ function SurgeonDetail({ surgeon }) {
         <ContactCard surgeon={surgeon} />
         <PreferencesSection surgeon={surgeon} />
         <LinkedProcedures surgeon={surgeon} />
+        <LinkedNotes linkField="surgeonId" links={params} />
       </ScreenScrollView>
     </DetailScreen>
   );

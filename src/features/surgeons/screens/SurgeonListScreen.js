@@ -9,6 +9,7 @@ import { GroupedList } from '../../../shared/components/GroupedList';
 import { TabScreen } from '../../../shared/layout/TabScreen';
 import { CollectionEmptyState } from '../../records/components/CollectionEmptyState';
 import { useCountSubtitle } from '../../records/useCountSubtitle';
+import { NextCaseCard, useNextCase } from '../../schedule/components/NextCaseCard';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from '../components/AlphabetIndex';
 import { SurgeonRow } from '../components/SurgeonRow';
 import { findNearestGroup, groupSurgeonsByLetter } from '../groupSurgeons';
@@ -44,10 +45,16 @@ export function SurgeonListScreen() {
     icon: Plus,
     onPress: () => navigation.navigate('SurgeonEdit'),
   };
+  const nextCase = useNextCase();
   const isEmpty = surgeons.length === 0;
 
   return (
-    <TabScreen title="Surgeons" subtitle={subtitle} addAction={isEmpty ? null : addAction}>
+    <TabScreen
+      title="Surgeons"
+      subtitle={subtitle}
+      overlappingCard={nextCase && <NextCaseCard {...nextCase} />}
+      addAction={isEmpty ? null : addAction}
+    >
       {isEmpty ? (
         <CollectionEmptyState
           collection="surgeons"

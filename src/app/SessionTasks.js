@@ -1,0 +1,13 @@
+import { useScheduleDeviceSync } from '../features/schedule/useScheduleDeviceSync';
+import { useLocalState } from '../services/hooks';
+import { selectIsFullyLoaded } from '../services/store/stateSelectors';
+
+function RunningTasks() {
+  useScheduleDeviceSync();
+  return null;
+}
+
+/** Runs the features' background work, once every collection has loaded. */
+export function SessionTasks() {
+  return useLocalState(selectIsFullyLoaded) ? <RunningTasks /> : null;
+}

@@ -1,0 +1,2 @@
+/** A browser has no access to the device's calendar. */
+export const isCalendarSupported = false;

@@ -1,0 +1,2 @@
+/** Reminders set on the portal are delivered by the user's phones. */
+export const areNotificationsSupported = false;

@@ -1,0 +1,78 @@
+import {
+  fillField,
+  KNEE_CARD,
+  launchSignedIn,
+  ORTIZ,
+  pressButton,
+  screen,
+  typeWithoutBlur,
+  waitUntilSynced,
+} from '../support/phone';
+
+const NOTE = { id: 'note', title: 'First spine day', body: 'Bone wax on a Penfield 4.' };
+
+test('an untouched new note is discarded', async () => {
+  await launchSignedIn({}, 'journal');
+
+  await pressButton('Add note');
+  await pressButton('Back');
+
+  expect(await screen.findByText('No notes yet')).toBeVisible();
+});
+
+test('a new note is saved when the user leaves while typing', async () => {
+  await launchSignedIn({}, 'journal');
+  await pressButton('Add note');
+
+  await typeWithoutBlur('Note', 'Ask for the C-arm early.');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Ask for the C-arm early.')).toBeVisible();
+});
+
+test('a note added from a card appears on that card', async () => {
+  await launchSignedIn({ surgeons: [ORTIZ], procedures: [KNEE_CARD] }, 'procedures/:knee');
+
+  await pressButton('Add note');
+  await fillField('Title', 'New cement mixer');
+  await pressButton('Back');
+
+  expect(await screen.findByText('New cement mixer')).toBeVisible();
+});
+
+test('a note can be linked to a surgeon', async () => {
+  await launchSignedIn({ surgeons: [ORTIZ], journalNotes: [NOTE] }, 'journal/:note');
+
+  await pressButton('Link Surgeon');
+  await pressButton(/Dr. Lena Ortiz/);
+
+  expect(await screen.findByRole('button', { name: 'Surgeon: Dr. Ortiz' })).toBeVisible();
+});
+
+test('a link to a deleted card shows as "(deleted)"', async () => {
+  const records = {
+    procedures: [{ ...KNEE_CARD, deleted: true }],
+    journalNotes: [{ ...NOTE, procedureId: 'knee' }],
+  };
+
+  await launchSignedIn(records, 'journal');
+
+  expect(await screen.findByText('Total knee arthroplasty (deleted)')).toBeVisible();
+});
+
+test('a body of 50,000 characters syncs whole', async () => {
+  const account = await launchSignedIn({ journalNotes: [NOTE] }, 'journal/:note');
+
+  await fillField('Note', 'é'.repeat(50_000));
+  await waitUntilSynced();
+
+  expect((await account.readRecord('journalNotes', 'note')).body).toHaveLength(50_000);
+});
+
+test('acceptance 8: a title edited elsewhere appears without a refresh', async () => {
+  const account = await launchSignedIn({ journalNotes: [NOTE] }, 'journal/:note');
+
+  await account.updateRecord('journalNotes', 'note', { title: 'Second spine day' });
+
+  expect(await screen.findByDisplayValue('Second spine day')).toBeVisible();
+});

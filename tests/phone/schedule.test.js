@@ -1,0 +1,234 @@
+import { format } from 'date-fns/format';
+import { subWeeks } from 'date-fns/subWeeks';
+
+import {
+  chooseDateTime,
+  chooseMenuAction,
+  choosePickerValue,
+  fakeDevice,
+  fillField,
+  findHeading,
+  KNEE_CARD,
+  KNEE_CASE,
+  launchApp,
+  launchSignedIn,
+  ORTIZ,
+  pressButton,
+  pressControl,
+  pressTab,
+  runRowAction,
+  screen,
+  signOut,
+  waitFor,
+  waitUntilSynced,
+} from '../support/phone';
+
+function launchWithCase(overrides, path) {
+  return launchSignedIn(
+    { surgeons: [ORTIZ], procedures: [KNEE_CARD], appointments: [{ ...KNEE_CASE, ...overrides }] },
+    path,
+  );
+}
+
+describe('the agenda', () => {
+  test('the next case opens its card in one tap', async () => {
+    await launchWithCase();
+
+    await pressButton(/Next case/);
+
+    expect(await screen.findByLabelText('Sutures')).toBeVisible();
+  });
+
+  test('times follow the device’s 24-hour setting', async () => {
+    fakeDevice.uses24HourClock = true;
+
+    await launchWithCase({}, 'schedule');
+
+    expect(await screen.findByText('07:30')).toBeVisible();
+  });
+
+  test('the previous week shows past cases', async () => {
+    await launchWithCase({ startAt: subWeeks(KNEE_CASE.startAt, 1).getTime() }, 'schedule');
+
+    await pressButton('Previous week');
+
+    expect(await screen.findByText(KNEE_CARD.title)).toBeVisible();
+  });
+
+  test('the month picker jumps to a day', async () => {
+    const nextMonthDay = new Date(new Date().getFullYear(), new Date().getMonth() + 1, 15);
+    await launchWithCase({}, 'schedule');
+
+    await pressButton('Choose a day');
+    await pressButton('Next month');
+    await pressControl('radio', format(nextMonthDay, 'EEEE, MMMM d'));
+
+    expect(await findHeading(new RegExp(format(nextMonthDay, 'EEE, MMM d')))).toBeVisible();
+  });
+
+  test('acceptance 12: a deleted surgeon leaves their cards and shows as "(deleted)" in appointments', async () => {
+    await launchWithCase();
+
+    await runRowAction(/^Dr. Lena Ortiz/, 'Delete');
+    await pressButton('Delete surgeon');
+
+    await pressTab('Procedures');
+    expect(await screen.findByText('No surgeon linked')).toBeVisible();
+    await pressTab('Schedule');
+    expect(await screen.findByText('Dr. Ortiz (deleted) · 2 h')).toBeVisible();
+  });
+});
+
+describe('the form', () => {
+  test('saves the picked date, time and procedure, and fills in its surgeon', async () => {
+    const account = await launchSignedIn(
+      { surgeons: [ORTIZ], procedures: [KNEE_CARD] },
+      'schedule/edit',
+    );
+
+    await chooseDateTime('Date', new Date(2031, 2, 4));
+    await chooseDateTime('Start time', new Date(2020, 0, 1, 13, 45));
+    await choosePickerValue('Procedure', account.getId('knee'));
+    await pressButton('Save');
+
+    expect(await screen.findByText('Tuesday, March 4, 2031')).toBeVisible();
+    expect(screen.getByText('1:45 PM – 2:45 PM')).toBeVisible();
+    expect(screen.getByText('Dr. Lena Ortiz')).toBeVisible();
+  });
+
+  test('points out the overlap of a duplicate and still saves it', async () => {
+    const account = await launchWithCase({}, 'schedule/:case');
+
+    await chooseMenuAction('Duplicate');
+    await screen.findByText(/Overlaps with/);
+    await pressButton('Save');
+
+    await waitFor(async () => expect(await account.listRecords('appointments')).toHaveLength(2));
+  });
+});
+
+describe('a reminder', () => {
+  const listTriggerTimes = () =>
+    [...fakeDevice.scheduledNotifications.values()].map(({ trigger }) => trigger.date);
+  let account;
+
+  beforeEach(async () => {
+    account = await launchWithCase({ reminderMin: 30 }, 'settings');
+    await waitFor(() => fakeDevice.scheduledNotifications.get(account.getId('case')).trigger);
+  });
+
+  test('follows an edit made on the portal', async () => {
+    await account.updateRecord('appointments', 'case', { reminderMin: 60 });
+
+    await waitFor(() => expect(listTriggerTimes()).toEqual([KNEE_CASE.startAt - 3_600_000]));
+  });
+
+  test('is cancelled when the appointment is deleted', async () => {
+    await account.updateRecord('appointments', 'case', { deleted: true });
+
+    await waitFor(() => expect(listTriggerTimes()).toEqual([]));
+  });
+
+  test('is cancelled at sign-out', async () => {
+    await signOut();
+
+    await waitFor(() => expect(listTriggerTimes()).toEqual([]));
+  });
+
+  test('opens its appointment when it launches the app', async () => {
+    const [request] = fakeDevice.scheduledNotifications.values();
+    fakeDevice.lastNotificationResponse = { notification: { request } };
+
+    await launchApp();
+
+    expect(await screen.findByText('30 min before')).toBeVisible();
+  });
+
+  test('says so when notifications are turned off', async () => {
+    fakeDevice.permissions.notifications = false;
+
+    await launchApp(`schedule/${account.getId('case')}`);
+
+    expect(await screen.findByText(/Notifications are turned off/)).toBeVisible();
+  });
+});
+
+describe('calendar export', () => {
+  const listEvents = () => [...fakeDevice.calendarEvents.values()];
+  let account;
+
+  beforeEach(async () => {
+    account = await launchWithCase({ reminderMin: 30 }, 'schedule/:case');
+  });
+
+  async function exportCase() {
+    await pressButton(/^Add to calendar/);
+    await screen.findByText('Added to your calendar');
+  }
+
+  test('acceptance 9: denied permission is explained, with Open settings', async () => {
+    fakeDevice.permissions.calendar = false;
+
+    await pressButton('Add to calendar');
+    await findHeading('Calendar access is off');
+    await pressButton('Open settings');
+
+    await waitFor(() => expect(fakeDevice.openedUrls).toEqual(['app-settings:']));
+  });
+
+  test('acceptance 9: exporting twice leaves one event', async () => {
+    await exportCase();
+
+    await pressButton(/^Add to calendar/);
+    await screen.findByText('Calendar event updated');
+
+    expect(listEvents()).toMatchObject([
+      {
+        calendarId: 'personal',
+        title: 'Total knee arthroplasty · Dr. Ortiz',
+        alarms: [{ relativeOffset: -30 }],
+      },
+    ]);
+  });
+
+  test('creates a removed event again', async () => {
+    await exportCase();
+    fakeDevice.calendarEvents.clear();
+
+    await exportCase();
+
+    await waitFor(() => expect(listEvents()).toHaveLength(1));
+  });
+
+  test('explains that no calendar is writable', async () => {
+    fakeDevice.calendars = [];
+
+    await pressButton('Add to calendar');
+
+    expect(await findHeading('No calendar to add to')).toBeVisible();
+  });
+
+  test('does not write the event id to the server', async () => {
+    await exportCase();
+    await waitUntilSynced();
+
+    expect(await account.readRecord('appointments', 'case')).toMatchObject({ version: 1 });
+  });
+
+  test('updates the event when the appointment changes', async () => {
+    await exportCase();
+
+    await account.updateRecord('appointments', 'case', { location: 'OR 9' });
+
+    await waitFor(() => expect(listEvents()).toMatchObject([{ location: 'OR 9' }]));
+  });
+
+  test('removes the event when the appointment is deleted', async () => {
+    await exportCase();
+
+    await chooseMenuAction('Delete');
+    await pressButton('Delete appointment');
+
+    await waitFor(() => expect(listEvents()).toEqual([]));
+  });
+});
