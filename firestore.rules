@@ -93,6 +93,10 @@ service cloud.firestore {
         && isText(request.resource.data.displayName, 120);
     }
 
+    match /payabilityCodes/{code} {
+      allow get: if request.auth != null;
+    }
+
     match /surgeons/{recordId} {
       function isValidSurgeon(data) {
         return hasRecordFields(data, recordId, [

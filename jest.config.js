@@ -1,3 +1,4 @@
+const ESM_ONLY_PACKAGES = ['is-network-error', 'p-retry', 'p-timeout'];
 const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
@@ -6,7 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   'lucide-react-native',
-  'p-timeout',
+  ...ESM_ONLY_PACKAGES,
   'standard-navigation',
 ];
 
@@ -45,7 +46,7 @@ function createNodeProject(displayName, roots) {
         { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
       ],
     },
-    transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
+    transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
   };
 }
 

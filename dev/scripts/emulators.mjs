@@ -25,6 +25,7 @@ async function buildConfig({ ports, host, portalDirectory }) {
       eventarc: getLocalAddress('eventarc'),
       tasks: getLocalAddress('tasks'),
       ui: { enabled: false },
+      singleProjectMode: false,
     },
   };
 }

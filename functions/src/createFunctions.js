@@ -1,5 +1,7 @@
 import { createAuthFunctions } from './auth/index.js';
 import { createFunctionBuilder } from './functionBuilder.js';
+import { createMediaFunctions } from './media/index.js';
+import { createPayabilityFunctions } from './payability/index.js';
 
 /**
  * Builds every function. `createDependencies` runs on the first request, because secrets and
@@ -9,5 +11,7 @@ export function createFunctions({ createDependencies, secrets = [] }) {
   const builder = createFunctionBuilder({ createDependencies, secrets });
   return {
     ...createAuthFunctions(builder),
+    ...createMediaFunctions(builder),
+    ...createPayabilityFunctions(builder),
   };
 }

@@ -1,17 +1,20 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { readActiveProfile } from './profiles.js';
-import { createRefusal } from './refusal.js';
+import { parseInput } from './refusal.js';
 
-function parseInput(schema, data) {
-  const result = schema.safeParse(data);
-  if (result.success) return result.data;
-  const fields = result.error.issues.map((issue) => issue.path.join('.'));
-  throw createRefusal('invalid-argument', 'invalid-input', { fields });
+async function respondToRequest(handleRequest, response) {
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  try {
+    await handleRequest();
+  } catch (error) {
+    if (!(error instanceof HttpsError)) throw error;
+    response.status(error.httpErrorCode.status).json(error.details);
+  }
 }
 
 /**
@@ -50,7 +53,7 @@ export function createFunctionBuilder({ createDependencies, secrets }) {
     /** A plain HTTP function: `handler(dependencies, request, response)`. */
     defineEndpoint: (handler, options = {}) =>
       onRequest({ secrets, ...options }, (request, response) =>
-        handler(getDependencies(), request, response),
+        respondToRequest(() => handler(getDependencies(), request, response), response),
       ),
 
     /** A scheduled function: `handler(dependencies, { now })`, with `now` in epoch milliseconds. */

@@ -1,6 +1,18 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { buildServerUpdate } from './serverUpdate.js';
+
+/** Queries the records deleted by `cutoffTime`, in epoch milliseconds, that are not purged yet. */
+export function queryDeletedBefore(firestore, collection, cutoffTime) {
+  return firestore
+    .collection(collection)
+    .where('purgedAt', '==', null)
+    .where('deletedAt', '<=', Timestamp.fromMillis(cutoffTime));
+}
+
+export function isDeletedBefore(record, cutoffTime) {
+  return Boolean(record?.deleted) && record.deletedAt.toMillis() <= cutoffTime;
+}
 
 /**
  * Writes a synced record as clients do, so that they pull the change and merge with it.

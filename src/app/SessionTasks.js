@@ -1,9 +1,13 @@
+import { usePickedImageRecovery } from '../features/photos/useAddPhotos';
+import { usePhotoTransfers } from '../features/photos/usePhotoTransfers';
 import { useScheduleDeviceSync } from '../features/schedule/useScheduleDeviceSync';
 import { useLocalState } from '../services/hooks';
 import { selectIsFullyLoaded } from '../services/store/stateSelectors';
 
 function RunningTasks() {
   useScheduleDeviceSync();
+  usePhotoTransfers();
+  usePickedImageRecovery();
   return null;
 }
 

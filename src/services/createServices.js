@@ -3,7 +3,9 @@ import { createConnectivity } from './device/connectivity';
 import { reportError } from './errorReporting';
 import { createFirebaseClient } from './firebase/firebaseClient';
 import { createFunctionCaller } from './firebase/functionCaller';
+import { createMediaClient } from './media/mediaClient';
 import { createPreferences } from './preferences';
+import { createSession } from './session/session';
 import { createSessionManager } from './session/sessionManager';
 import { createDeviceStorage } from './storage/deviceStorage';
 
@@ -14,10 +16,10 @@ export function createServices(options) {
   const deviceStorage = createDeviceStorage();
   const preferences = createPreferences({ deviceStorage, onError });
   const auth = createAuthService({ firebaseAuth: firebase.auth, deviceStorage, onError });
+  const callFunction = createFunctionCaller(firebase.functions, getFunctionUrl);
   const sessionManager = createSessionManager({
     auth,
-    deviceStorage,
-    firestore: firebase.firestore,
+    createSession: createAccountSession,
     onError,
   });
   const connectivity = createConnectivity({ onResume: handleResume, onError });
@@ -25,6 +27,21 @@ export function createServices(options) {
   /** The functions are deployed as the group "api", which prefixes their names. */
   function getFunctionUrl(name) {
     return `${options.functionsUrl}/api-${name}`;
+  }
+
+  function createAccountSession(account) {
+    const mediaClient = createMediaClient({
+      getIdToken: () => auth.getIdToken(account.uid),
+      getFunctionUrl,
+      callFunction,
+    });
+    return createSession({
+      account,
+      deviceStorage,
+      firestore: firebase.firestore,
+      mediaClient,
+      onError,
+    });
   }
 
   function handleResume() {
@@ -37,8 +54,7 @@ export function createServices(options) {
     connectivity,
     preferences,
     sessionManager,
-    getFunctionUrl,
-    callFunction: createFunctionCaller(firebase.functions, getFunctionUrl),
+    callFunction,
 
     async start() {
       connectivity.start();

@@ -19,6 +19,12 @@ export function useSession() {
   return useContext(SessionContext);
 }
 
+/** Returns whether the device has a network and Firestore is reachable through it. */
+export function useIsConnected() {
+  const isServerReachable = useStore(useSession().connection, (state) => state.isServerReachable);
+  return useIsOnline() && isServerReachable;
+}
+
 export function useLocalStore() {
   return useSession().store;
 }

@@ -1,11 +1,15 @@
 import './backend.mjs';
 
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { getAdminClient } from '../../dev/seed/adminClient.mjs';
 import { addProcedureIds, writeRecords } from '../../dev/seed/writeRecords.mjs';
 import { findOrCreateAccount, issueSignInToken } from '../../functions/src/auth/accounts.js';
+import { getPhotoKey } from '../../functions/src/media/photos.js';
 import { updateSyncedRecord } from '../../functions/src/syncedRecords.js';
+
+export const JPEG_BYTES = readFileSync('dev/seed/images/backTable.jpg');
 
 export function createEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
@@ -26,7 +30,7 @@ function prefixIds(record, getId) {
  */
 export async function createAccount(records = {}, email = createEmail()) {
   const dependencies = getAdminClient();
-  const { firestore, auth } = dependencies;
+  const { firestore, auth, mediaStore } = dependencies;
   const uid = await findOrCreateAccount(dependencies, email);
   const getId = (fixtureId) => `${uid}-${fixtureId}`;
   const getReference = (collection, fixtureId) =>
@@ -42,6 +46,10 @@ export async function createAccount(records = {}, email = createEmail()) {
       fixtures.map((fixture) => prefixIds(fixture, getId)),
     ]);
     await writeRecords(firestore, uid, Object.fromEntries(entries));
+    const uploadedPhotos =
+      otherRecords.photos?.filter(({ uploadState }) => uploadState === 'done') ?? [];
+    for (const { id } of uploadedPhotos)
+      await mediaStore.put(getPhotoKey({ ownerId: uid, id: getId(id) }), JPEG_BYTES, 'image/jpeg');
   }
 
   await addRecords(records);
@@ -61,6 +69,8 @@ export async function createAccount(records = {}, email = createEmail()) {
       const snapshot = await firestore.collection(collection).where('ownerId', '==', uid).get();
       return snapshot.docs.map((document) => document.data());
     },
+
+    readPhotoFile: (photoId) => mediaStore.get(getPhotoKey({ ownerId: uid, id: photoId })),
 
     /** Changes a record as another device would. */
     updateRecord: (collection, fixtureId, values) =>

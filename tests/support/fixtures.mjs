@@ -35,3 +35,15 @@ export const HIP_CARD = {
   surgeonIds: ['ortiz'],
   sections: { positioning: 'Supine on the traction table' },
 };
+
+/** Builds `count` uploaded photos of a card, with the ids "<procedureId>-photo-0" and so on. */
+export function buildPhotos(count, procedureId = 'knee') {
+  return Array.from({ length: count }, (_, index) => ({
+    id: `${procedureId}-photo-${index}`,
+    createdAt: index + 1,
+    procedureId,
+    width: 1280,
+    height: 960,
+    uploadState: 'done',
+  }));
+}

@@ -1,11 +1,12 @@
 import { rm } from 'node:fs/promises';
 
+import { seedDemoData } from '../../dev/seed/index.mjs';
 import { PORTAL_DIRECTORY, TEST_DATA_DIRECTORY, TEST_PORTS } from './backend.mjs';
 import { startBackend } from '../../dev/scripts/backend.mjs';
 import { startExpo } from '../../dev/scripts/childProcess.mjs';
 import { SetupError } from '../../dev/scripts/prerequisites.mjs';
 
-/** Starts empty emulators that also serve the exported portal. */
+/** Starts freshly seeded emulators that also serve the exported portal. */
 export async function startTestBackend(addCleanup) {
   await rm(TEST_DATA_DIRECTORY, { recursive: true, force: true });
   await startBackend(
@@ -17,6 +18,7 @@ export async function startTestBackend(addCleanup) {
     },
     addCleanup,
   );
+  await seedDemoData();
 }
 
 /** Exports the dev entry for the web, as a production build. */

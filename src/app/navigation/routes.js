@@ -5,6 +5,9 @@ import { JournalScreen } from '../../features/journal/screens/JournalScreen';
 import { scheduleRoutes } from '../../features/schedule/routes';
 import { ScheduleScreen } from '../../features/schedule/screens/ScheduleScreen';
 import { SearchScreen } from '../../features/search/screens/SearchScreen';
+import { payabilityRoutes } from '../../features/payability/routes';
+import { photoRoutes } from '../../features/photos/routes';
+import { sharingRoutes } from '../../features/sharing/routes';
 import { procedureRoutes } from '../../features/procedures/routes';
 import { ProcedureListScreen } from '../../features/procedures/screens/ProcedureListScreen';
 import { RECORD_TYPES } from '../../features/records/recordTypes';
@@ -60,6 +63,9 @@ export const TABS = [
 export const STACK_ROUTES = [
   ...surgeonRoutes,
   ...procedureRoutes,
+  ...payabilityRoutes,
+  ...photoRoutes,
+  ...sharingRoutes,
   ...scheduleRoutes,
   ...journalRoutes,
   ...settingsRoutes,

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 
+import { usePrintActions } from '../sharing/usePrintActions';
 import { usePickSurgeon } from './usePickSurgeon';
 import { useProcedureActions } from './useProcedureActions';
 import { useUnlink } from './useUnlink';
@@ -20,6 +21,7 @@ export function useCardMenu(procedure, surgeons) {
   const pickOption = useOptionPicker();
   const pickSurgeon = usePickSurgeon();
   const removeLink = useUnlink();
+  const printActions = usePrintActions(procedure, surgeons);
   const rowActions = useProcedureActions(procedure);
 
   function editDetails() {
@@ -45,6 +47,7 @@ export function useCardMenu(procedure, surgeons) {
     ...(surgeons.length > 0
       ? [{ label: 'Unlink a surgeon', icon: Unlink, onPress: unlinkSurgeon }]
       : []),
+    ...printActions,
     ...rowActions,
   ];
   return () => dialog.showMenu({ title: procedure.title, actions });

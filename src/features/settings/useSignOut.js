@@ -1,3 +1,4 @@
+import { selectActiveRecords } from '../../domain/selectors';
 import { formatCount } from '../../domain/text';
 import { useServices, useSession } from '../../services/hooks';
 import { selectDraftCount } from '../../services/store/stateSelectors';
@@ -13,14 +14,18 @@ function describeUnsyncedData(countsByNoun) {
 /** Returns a function that confirms the sign-out, naming what exists only on this device. */
 export function useSignOut() {
   const { sessionManager } = useServices();
-  const { account, store } = useSession();
+  const { account, store, photoLibrary } = useSession();
   const dialog = useDialog();
 
   return async function confirmSignOut() {
     const state = store.getState();
+    const unsentPhotos = selectActiveRecords(state.records.photos).filter(
+      (photo) => photo.uploadState !== 'done' && photoLibrary.hasFile(photo.id),
+    );
     const unsyncedData = describeUnsyncedData({
       change: state.mutations.length,
       'unsaved draft': selectDraftCount(state),
+      photo: unsentPhotos.length,
     });
     const isConfirmed = await dialog.confirmAction({
       title: 'Sign out?',

@@ -5,7 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useStore } from 'zustand';
 
 import { formatCount } from '../../domain/text';
-import { useIsOnline, useLocalState, useSession } from '../../services/hooks';
+import { useIsConnected, useLocalState, useSession } from '../../services/hooks';
 
 function describeSyncStatus({ pendingCount, refusedCount, isConnected }) {
   if (refusedCount > 0) {
@@ -47,14 +47,13 @@ export function useIsRefused() {
 
 /** Returns `{ title, subtitle, icon, tone }` for the current state of sync. */
 export function useSyncStatus() {
-  const isOnline = useIsOnline();
-  const isServerReachable = useStore(useSession().connection, (state) => state.isServerReachable);
+  const isConnected = useIsConnected();
   const mutations = useLocalState((state) => state.mutations);
   const isRefused = useIsRefused();
 
   return describeSyncStatus({
     pendingCount: mutations.length,
     refusedCount: mutations.filter(isRefused).length,
-    isConnected: isOnline && isServerReachable,
+    isConnected,
   });
 }

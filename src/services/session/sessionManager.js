@@ -1,15 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createSession } from './session';
 import { createLockManager } from '../storage/lockManager';
 import { selectIsFullyLoaded } from '../store/stateSelectors';
-import { removeCachedEntries } from '../store/storageLayout';
 
 /**
  * Keeps one session open for the signed-in account. It syncs only while Firebase is authenticated
  * as that account, so one user's queue is never sent as another.
  */
-export function createSessionManager({ auth, deviceStorage, firestore, onError }) {
+export function createSessionManager({ auth, createSession, onError }) {
   const state = createStore(() => ({ isStarted: false, session: null, loadError: null }));
   const { runExclusive } = createLockManager();
   const runTransition = (task) => runExclusive('session', task);
@@ -29,7 +27,7 @@ export function createSessionManager({ auth, deviceStorage, firestore, onError }
   }
 
   async function openSession(account) {
-    const session = createSession({ account, deviceStorage, firestore, onError });
+    const session = createSession(account);
     await session.loadInitialData();
     state.setState({ session });
     session.loadRemainingData().then(updateSync, setLoadError);
@@ -75,15 +73,16 @@ export function createSessionManager({ auth, deviceStorage, firestore, onError }
       await runTransition(closeSession);
     },
 
-    /** Signs out in every tab and removes the device's copy, except what exists only here. */
-    signOut: () =>
+    /** Signs out in every tab and removes the device's copy. */
+    signOut: ({ keepsUnsyncedData = true } = {}) =>
       runTransition(async () => {
         const { session } = state.getState();
+        if (!session) return;
         const listeners = [...session.signOutListeners];
         await closeSession();
         await auth.signOut();
         await Promise.all(listeners.map((listener) => listener().catch(onError)));
-        await removeCachedEntries(session.storage);
+        await session.removeDeviceData({ keepsUnsyncedData });
       }),
   };
 }

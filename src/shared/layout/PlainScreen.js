@@ -21,6 +21,7 @@ import { usePageTitle } from './usePageTitle';
 export function PlainScreen({
   title,
   hasCloseButton = false,
+  isFullWidth = false,
   headerActions = [],
   footerActions = [],
   children,
@@ -49,7 +50,7 @@ export function PlainScreen({
         ))}
       </View>
       {banner}
-      <View style={styles.body}>{children}</View>
+      <View style={[styles.body, !isFullWidth && styles.column]}>{children}</View>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter actions={footerActions} />
       </KeyboardStickyView>
@@ -70,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   title: { flex: 1, marginLeft: spacing.xs },
-  body: { flexGrow: 1, flexShrink: 1, width: '100%', maxWidth: 820, alignSelf: 'center' },
+  body: { flexGrow: 1, flexShrink: 1 },
+  column: { width: '100%', maxWidth: 820, alignSelf: 'center' },
 }));

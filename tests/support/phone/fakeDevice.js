@@ -19,6 +19,14 @@ function createInitialState() {
     scheduledNotifications: new Map(),
     lastNotificationResponse: null,
     androidPickerDate: null,
+    files: new Map(),
+    pickedImageUris: [],
+    pendingImageUris: [],
+    hasMailAccount: true,
+    composedEmails: [],
+    composedTexts: [],
+    sharedFileUris: [],
+    printedPages: [],
   };
 }
 
@@ -27,6 +35,11 @@ export const fakeDevice = createInitialState();
 
 export function resetFakeDevice() {
   Object.assign(fakeDevice, createInitialState());
+}
+
+/** iOS cannot present a picker or composer while a modal is still on screen. */
+export function assertNoModalPresented() {
+  if (fakeDevice.isModalPresented) throw new Error('A modal is still presented');
 }
 
 export function addDeviceListener(eventName, listener) {

@@ -10,21 +10,31 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { GroupedList } from '../../../shared/components/GroupedList';
 import { WrappingRow } from '../../../shared/components/WrappingRow';
 import { spacing } from '../../../shared/theme';
+import { getPayabilityState } from '../../../domain/payability';
+import { STATE_BADGES } from '../../payability/wording';
 import { buildSurgeonOption } from '../../records/recordOptions';
+
+const PAYABILITY_OPTIONS = ['payable', 'notPayable', 'notFound', 'unknown', 'error'].map(
+  (state) => ({ id: state, title: STATE_BADGES[state].label }),
+);
 
 export function FilteredProcedureList({ procedures }) {
   const [surgeonId, setSurgeonId] = useState(null);
+  const [payability, setPayability] = useState(null);
   const surgeons = useCollection('surgeons');
   const surgeonOptions = useMemo(
     () => selectSortedSurgeons(surgeons).map(buildSurgeonOption),
     [surgeons],
   );
   const items = procedures.filter(
-    (procedure) => surgeonId === null || procedure.surgeonIds.includes(surgeonId),
+    (procedure) =>
+      (surgeonId === null || procedure.surgeonIds.includes(surgeonId)) &&
+      (payability === null || getPayabilityState(procedure) === payability),
   );
 
   function clearFilters() {
     setSurgeonId(null);
+    setPayability(null);
   }
 
   return (
@@ -36,6 +46,13 @@ export function FilteredProcedureList({ procedures }) {
           options={surgeonOptions}
           selectedId={surgeonId}
           onChange={setSurgeonId}
+        />
+        <FilterChip
+          title="Filter by payability"
+          anyLabel="Any payability"
+          options={PAYABILITY_OPTIONS}
+          selectedId={payability}
+          onChange={setPayability}
         />
       </WrappingRow>
       {items.length > 0 ? (

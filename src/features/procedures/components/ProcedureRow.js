@@ -1,12 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useLocalState } from '../../../services/hooks';
 import { ActionRow } from '../../../shared/components/ActionRow';
-import { Badge } from '../../../shared/components/Badge';
-import { WrappingRow } from '../../../shared/components/WrappingRow';
-import { spacing } from '../../../shared/theme';
+import { PayabilityBadges } from '../../payability/components/PayabilityBadges';
 import { formatLinkedSurgeonNames } from '../../records/recordOptions';
 import { useOpenRecord } from '../../records/useOpenRecord';
 import { useProcedureActions } from '../useProcedureActions';
@@ -27,15 +24,7 @@ export const ProcedureRow = memo(function ProcedureRow({ procedure }) {
       actions={actions}
       onPress={() => openRecord('procedures', procedure.id)}
     >
-      {procedure.code && (
-        <WrappingRow style={styles.badges}>
-          <Badge label={procedure.code} />
-        </WrappingRow>
-      )}
+      <PayabilityBadges procedure={procedure} />
     </ActionRow>
   );
-});
-
-const styles = StyleSheet.create({
-  badges: { gap: 6, marginTop: spacing.xs },
 });

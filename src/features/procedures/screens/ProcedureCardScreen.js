@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 
 import { selectSurgeonsByIds } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
-import { Badge } from '../../../shared/components/Badge';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { LinkedNotes } from '../../journal/components/LinkedNotes';
+import { PayabilityButton } from '../../payability/components/PayabilityButton';
+import { PhotoStrip } from '../../photos/components/PhotoStrip';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useKeepAwakeWhileFocused } from '../../records/useKeepAwakeWhileFocused';
 import { SectionGrid } from '../components/SectionGrid';
@@ -15,26 +18,32 @@ import { SurgeonSummaries } from '../components/SurgeonSummaries';
 import { useCardMenu } from '../useCardMenu';
 
 function ProcedureCard({ procedure, sectionKey }) {
+  const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const surgeons = selectSurgeonsByIds(useCollection('surgeons'), procedure.surgeonIds);
   const showCardMenu = useCardMenu(procedure, surgeons);
+  const params = { procedureId: procedure.id };
   useKeepAwakeWhileFocused();
 
   return (
     <DetailScreen
       title={procedure.title}
-      badges={procedure.code && <Badge label={procedure.code} />}
+      badges={<PayabilityButton procedure={procedure} />}
       headerActions={[{ label: 'More actions', icon: Ellipsis, onPress: showCardMenu }]}
+      footerActions={[
+        { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },
+      ]}
     >
       <ScreenScrollView ref={scrollViewRef}>
         <SurgeonSummaries surgeons={surgeons} />
         <SharedCardNotice procedure={procedure} surgeons={surgeons} />
+        <PhotoStrip procedureId={procedure.id} />
         <SectionGrid
           procedureId={procedure.id}
           highlightedKey={sectionKey}
           scrollViewRef={scrollViewRef}
         />
-        <LinkedNotes linkField="procedureId" links={{ procedureId: procedure.id }} />
+        <LinkedNotes linkField="procedureId" links={params} />
       </ScreenScrollView>
     </DetailScreen>
   );

@@ -6,6 +6,7 @@ import { procedureSchema } from '../../../domain/schemas';
 import { createRecordId } from '../../../services/createRecordId';
 import { useLocalStore } from '../../../services/hooks';
 import { FormTextField } from '../../../shared/components/FormTextField';
+import { buildResultResetChanges, usePayabilityCheck } from '../../payability/usePayabilityCheck';
 import { RecordFormScreen } from '../../records/components/RecordFormScreen';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useRecordForm } from '../../records/useRecordForm';
@@ -14,6 +15,7 @@ import { SurgeonsField } from '../components/SurgeonsField';
 function ProcedureForm({ procedure, surgeonId }) {
   const navigation = useNavigation();
   const store = useLocalStore();
+  const checkPayability = usePayabilityCheck();
 
   function createProcedure({ values: { surgeonIds, ...values } }) {
     const procedureId = createRecordId();
@@ -21,15 +23,19 @@ function ProcedureForm({ procedure, surgeonId }) {
       ...buildCreateChanges('procedures', procedureId, values),
       ...buildRelinkChanges(procedureId, [], surgeonIds),
     ]);
+    checkPayability(procedureId);
     navigation.replace('ProcedureCard', { procedureId });
   }
 
   function updateProcedure({ changedValues, loadedRecord }) {
     const { surgeonIds = loadedRecord.surgeonIds, ...values } = changedValues;
+    const { code = procedure.code } = values;
     store.commitChanges([
       ...buildUpdateChanges('procedures', loadedRecord, values),
+      ...buildResultResetChanges(procedure, code),
       ...buildRelinkChanges(procedure.id, loadedRecord.surgeonIds, surgeonIds),
     ]);
+    if (code !== procedure.code) checkPayability(procedure.id);
     navigation.goBack();
   }
 

@@ -8,6 +8,9 @@ import { ActionRow } from '../../../shared/components/ActionRow';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
+import { selectProcedurePhotos } from '../../../domain/photos';
+import { formatCount } from '../../../domain/text';
+import { PayabilityBadges } from '../../payability/components/PayabilityBadges';
 import { useUnlink } from '../../procedures/useUnlink';
 import { useOpenRecord } from '../../records/useOpenRecord';
 import { useLinkProcedureMenu } from '../useLinkProcedureMenu';
@@ -17,6 +20,12 @@ export function LinkedProcedures({ surgeon }) {
   const removeLink = useUnlink();
   const showLinkProcedureMenu = useLinkProcedureMenu(surgeon);
   const procedures = selectProceduresByIds(useCollection('procedures'), surgeon.procedureIds);
+  const photos = useCollection('photos');
+
+  function formatPhotoCount(procedure) {
+    const photoCount = selectProcedurePhotos(photos, procedure.id).length;
+    return photoCount > 0 ? formatCount(photoCount, 'photo') : null;
+  }
 
   return (
     <>
@@ -31,7 +40,7 @@ export function LinkedProcedures({ surgeon }) {
             itemId={procedure.id}
             icon={ClipboardList}
             title={procedure.title}
-            subtitle={procedure.code ?? 'No code'}
+            subtitle={formatPhotoCount(procedure)}
             actions={[
               {
                 label: 'Unlink',
@@ -40,7 +49,9 @@ export function LinkedProcedures({ surgeon }) {
               },
             ]}
             onPress={() => openRecord('procedures', procedure.id)}
-          />
+          >
+            <PayabilityBadges procedure={procedure} />
+          </ActionRow>
         ))}
         {procedures.length === 0 && (
           <ListRow

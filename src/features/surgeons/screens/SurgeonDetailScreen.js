@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 
 import { formatSurgeonName, getSurgeonInitials } from '../../../domain/surgeonName';
 import { joinDetails } from '../../../domain/text';
@@ -36,6 +37,7 @@ function SurgeonDetail({ surgeon }) {
       ]}
       footerActions={[
         { label: 'Edit', icon: Pencil, onPress: () => navigation.navigate('SurgeonEdit', params) },
+        { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },
       ]}
     >
       <ScreenScrollView>

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { buildUpdateChanges } from '../../../domain/changes';
+import { useLocalStore } from '../../../services/hooks';
+import { TextField } from '../../../shared/components/TextField';
+import { createThemedStyles, spacing } from '../../../shared/theme';
+import { useAutosavedField } from '../../records/useAutosavedField';
+import { PhotoLabelControl } from './PhotoLabelControl';
+
+export function PhotoDetailsPanel({ photo }) {
+  const styles = useStyles();
+  const store = useLocalStore();
+  const insets = useSafeAreaInsets();
+  const caption = useAutosavedField({ collection: 'photos', recordId: photo.id, field: 'caption' });
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.panel}>
+      <View style={[styles.content, { marginBottom: insets.bottom }]}>
+        <PhotoLabelControl
+          value={photo.label}
+          onChange={(label) => store.commitChanges(buildUpdateChanges('photos', photo, { label }))}
+        />
+        <TextField
+          label="Caption"
+          placeholder="What to notice"
+          returnKeyType="done"
+          error={caption.error}
+          {...caption.inputProps}
+        />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { alignItems: 'center', backgroundColor: colors.background },
+  content: { width: '100%', maxWidth: 560, gap: spacing.md, padding: spacing.lg },
+}));
