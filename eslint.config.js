@@ -77,5 +77,6 @@ module.exports = defineConfig([
     files: ['*.config.js', '{benchmarks,dev,functions,plugins,scripts,tests}/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['**/*.test.js', 'tests/support/**'], ...jestPlugin.configs['flat/recommended'] },
+  { files: ['tests/support/**'], languageOptions: { globals: globals.jest } },
+  { files: ['**/*.test.js'], ...jestPlugin.configs['flat/recommended'] },
 ]);

@@ -82,6 +82,7 @@ service cloud.firestore {
         && data.version == previous.version + 1
         && data.deletedAt == (data.deleted ? deletionTime : null)
         && data.purgedAt == previous.purgedAt
+        && (data.deleted || data.purgedAt == null)
         && hasActiveAccount();
     }
 

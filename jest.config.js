@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   ...ESM_ONLY_PACKAGES,
   'standard-navigation',
+  'uuid',
 ];
 
 function createPhoneProject(platform) {
@@ -54,7 +55,7 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
-    createNodeProject('unit', ['src', 'functions', 'tests/sync']),
+    createNodeProject('unit', ['src', 'functions', 'scripts', 'tests/sync']),
     createNodeProject('server', ['tests/rules', 'tests/functions']),
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -4,5 +4,5 @@ const { icon, plugins, android, web, ...rootConfig } = require('../app.config');
 module.exports = {
   ...rootConfig,
   android: { package: android.package },
-  web: { ...web, favicon: '../assets/favicon.png' },
+  web: { ...web, favicon: require.resolve('../assets/favicon.png') },
 };

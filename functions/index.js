@@ -7,6 +7,7 @@ import { createS3MediaStore } from './src/media/s3MediaStore.js';
 const smtpUrl = defineSecret('SMTP_URL');
 const mailFrom = defineString('MAIL_FROM');
 const portalUrl = defineString('PORTAL_URL');
+const androidFingerprints = defineString('ANDROID_CERT_FINGERPRINTS');
 const mediaBucketUrl = defineString('MEDIA_BUCKET_URL');
 const mediaRegion = defineString('MEDIA_REGION');
 const mediaAccessKeyId = defineSecret('MEDIA_ACCESS_KEY_ID');
@@ -24,6 +25,7 @@ export const api = createFunctions({
     }),
     settings: {
       portalUrl: portalUrl.value(),
+      androidFingerprints: androidFingerprints.value().split(','),
       photoLinkBaseUrl: new URL('/p', portalUrl.value()).href,
     },
   }),

@@ -19,6 +19,7 @@ export function createDevDependencies() {
     }),
     settings: {
       portalUrl: `http://localhost:${ports.app}`,
+      androidFingerprints: [],
       photoLinkBaseUrl: `${functionsUrl}/api-photoLink`,
     },
   };

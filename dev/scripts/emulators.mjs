@@ -7,6 +7,17 @@ import { PROJECT_ID } from '../environment.mjs';
 import { startProcess } from './childProcess.mjs';
 import { SetupError } from './prerequisites.mjs';
 
+/** Serves the portal with the production headers, which here also allow requests to localhost. */
+function buildHostingConfig({ rewrites, headers }, portalDirectory) {
+  return {
+    public: portalDirectory,
+    rewrites,
+    headers: JSON.parse(
+      JSON.stringify(headers).replace('connect-src', 'connect-src http://localhost:*'),
+    ),
+  };
+}
+
 async function buildConfig({ ports, host, portalDirectory }) {
   const { firestore, functions, hosting } = JSON.parse(await readFile('firebase.json', 'utf8'));
   const getAddress = (serviceName) => ({ host, port: ports[serviceName] });
@@ -14,7 +25,7 @@ async function buildConfig({ ports, host, portalDirectory }) {
   return {
     firestore,
     functions: { ...functions, source: 'dev/functions' },
-    hosting: portalDirectory && { public: portalDirectory, rewrites: hosting.rewrites },
+    hosting: portalDirectory && buildHostingConfig(hosting, portalDirectory),
     emulators: {
       auth: getAddress('auth'),
       firestore: { ...getAddress('firestore'), websocketPort: ports.firestoreWebsocket },

@@ -3,6 +3,7 @@ import { startBackend } from './backend.mjs';
 import { startExpo } from './childProcess.mjs';
 import { runScript } from './runScript.mjs';
 import { DEMO_EMAIL, seedDemoData } from '../seed/index.mjs';
+import { DEMO_ADMIN_EMAIL } from '../seed/organization.mjs';
 
 function printMessage({ to, subject }) {
   console.log(`\nE-mail to ${to}: ${subject}\n`);
@@ -29,6 +30,7 @@ await runScript(async (addCleanup) => {
   Portal       http://localhost:${ports.app}
   Inbox        http://localhost:${ports.inbox}
   Demo login   ${DEMO_EMAIL} (its code appears here and in the inbox)
+  Demo admin   ${DEMO_ADMIN_EMAIL}
 `);
 
   const expo = startExpo(['start', 'dev', '--port', String(ports.app), ...process.argv.slice(2)]);

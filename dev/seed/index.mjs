@@ -1,14 +1,13 @@
 import { getAdminClient } from './adminClient.mjs';
 import { buildNotes } from './journal.mjs';
-import { buildAppointments } from './schedule.mjs';
+import { createNamedAccount, seedOrganization } from './organization.mjs';
 import { seedSampleCodes } from './payabilityCodes.mjs';
 import { seedPhotos } from './photos.mjs';
 import { PROCEDURES } from './procedures.mjs';
+import { buildAppointments } from './schedule.mjs';
 import { SURGEONS } from './surgeons.mjs';
 import { addProcedureIds, writeRecords } from './writeRecords.mjs';
-import { findOrCreateAccount } from '../../functions/src/auth/accounts.js';
 import { checkPayability } from '../../functions/src/payability/index.js';
-import { getProfileReference } from '../../functions/src/profiles.js';
 
 export const DEMO_EMAIL = 'jordan@example.com';
 
@@ -31,9 +30,9 @@ export async function seedDemoData() {
   const firstSurgeon = await firestore.collection('surgeons').doc(SURGEONS[0].id).get();
   if (firstSurgeon.exists) return;
 
-  const uid = await findOrCreateAccount(dependencies, DEMO_EMAIL);
-  await getProfileReference(firestore, uid).update({ displayName: 'Jordan Reyes' });
-  await writeRecords(firestore, uid, {
+  const profile = await createNamedAccount(dependencies, DEMO_EMAIL, 'Jordan Reyes');
+  await seedOrganization(dependencies, profile);
+  await writeRecords(firestore, profile.id, {
     surgeons: addProcedureIds(SURGEONS, PROCEDURES),
     procedures: await Promise.all(
       PROCEDURES.map((procedure) => addPayability(dependencies, procedure)),
@@ -41,5 +40,5 @@ export async function seedDemoData() {
     appointments: buildAppointments(Date.now()),
     journalNotes: buildNotes(Date.now()),
   });
-  await seedPhotos(dependencies, uid);
+  await seedPhotos(dependencies, profile.id);
 }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { storePhotoFile } from '../../functions/src/media/photos.js';
 import { writeRecords } from './writeRecords.mjs';
+import { storePhotoFile } from '../../functions/src/media/photos.js';
 
 const PHOTO_ROWS = [
   ['total-knee', 'backTable', 'Trials on the left, cement at the far end'],

@@ -9,3 +9,13 @@ export async function* paginateQuery(query, pageSize = DEFAULT_PAGE_SIZE) {
     yield* page.docs;
   }
 }
+
+export async function deleteQueryResults(query) {
+  let page;
+  do {
+    page = await query.select().limit(DEFAULT_PAGE_SIZE).get();
+    const batch = query.firestore.batch();
+    page.docs.forEach((document) => batch.delete(document.ref));
+    await batch.commit();
+  } while (page.size === DEFAULT_PAGE_SIZE);
+}

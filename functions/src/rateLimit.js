@@ -27,3 +27,10 @@ export async function checkRateLimit({ firestore, transaction }, limit, subject)
   }
   return () => transaction.set(reference, { ...counter, count: counter.count + 1 });
 }
+
+export function consumeRateLimit(firestore, limit, subject) {
+  return firestore.runTransaction(async (transaction) => {
+    const countUse = await checkRateLimit({ firestore, transaction }, limit, subject);
+    countUse();
+  });
+}

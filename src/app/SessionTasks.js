@@ -1,6 +1,7 @@
 import { usePickedImageRecovery } from '../features/photos/useAddPhotos';
 import { usePhotoTransfers } from '../features/photos/usePhotoTransfers';
 import { useScheduleDeviceSync } from '../features/schedule/useScheduleDeviceSync';
+import { useDisplayNameSync } from '../features/settings/displayName';
 import { useLocalState } from '../services/hooks';
 import { selectIsFullyLoaded } from '../services/store/stateSelectors';
 
@@ -8,6 +9,7 @@ function RunningTasks() {
   useScheduleDeviceSync();
   usePhotoTransfers();
   usePickedImageRecovery();
+  useDisplayNameSync();
   return null;
 }
 

@@ -1,6 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
-import { buildCreateChanges } from './changes.js';
+import { buildCreateChanges, buildUpdateChanges, getFieldValue } from './changes.js';
+import { COLLECTIONS } from './collections.js';
 
 /**
  * Builds a `revisions` record for `text`, the value that `field` had at `textUpdatedAt`. `reason` is
@@ -20,4 +21,30 @@ export function buildRevisionChanges(
     createdAt: now,
     expiresAt: addYears(now, 1).getTime(),
   });
+}
+
+/** Like buildUpdateChanges, and keeps each text that it replaces as a revision. */
+export function buildUpdateChangesWithHistory(collection, record, values) {
+  const changes = buildUpdateChanges(collection, record, values);
+  const revisionChanges = changes
+    .filter(
+      ({ field }) => field in COLLECTIONS[collection].textFields && getFieldValue(record, field),
+    )
+    .flatMap((change) =>
+      buildRevisionChanges(
+        {
+          ...change,
+          text: getFieldValue(record, change.field),
+          textUpdatedAt: change.baseUpdatedAt,
+          reason: 'edit',
+        },
+        Date.now(),
+      ),
+    );
+  return [...changes, ...revisionChanges];
+}
+
+/** The server hard-deletes such revisions, which sync does not report, so each client does too. */
+export function isRevisionExpired({ expiresAt, recordCollection, recordId }, records, now) {
+  return expiresAt <= now || Boolean(records[recordCollection]?.get(recordId)?.purgedAt);
 }

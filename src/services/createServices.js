@@ -40,6 +40,7 @@ export function createServices(options) {
       deviceStorage,
       firestore: firebase.firestore,
       mediaClient,
+      onAccountDeleted: sessionManager.removeDeletedAccount,
       onError,
     });
   }

@@ -19,7 +19,7 @@ export function useSession() {
   return useContext(SessionContext);
 }
 
-/** Returns whether the device has a network and Firestore is reachable through it. */
+/** Returns whether Firestore is reachable, or null while the first attempt is under way. */
 export function useIsConnected() {
   const isServerReachable = useStore(useSession().connection, (state) => state.isServerReachable);
   return useIsOnline() && isServerReachable;

@@ -1,4 +1,5 @@
 import { getAdminClient } from '../../dev/seed/adminClient.mjs';
+import { reduceDeletedRecords } from '../../functions/src/account/reduceDeletedRecords';
 import { purgePhotos } from '../../functions/src/media/purgePhotos';
 import { paginateQuery } from '../../functions/src/paginateQuery';
 import { createAccount } from '../support/accounts.mjs';
@@ -60,6 +61,37 @@ describe('the photo purge', () => {
     await runJob(purgePhotos);
 
     expect(await hasFile(account, 'clone')).toBe(true);
+  });
+});
+
+describe('the reduction of deleted records', () => {
+  async function runAfterDays(dayCount) {
+    const account = await createAccount({
+      procedures: [markDeleted(KNEE_CARD, dayCount * 24)],
+      revisions: [{ id: 'revision', recordId: 'knee' }],
+    });
+    await runJob(reduceDeletedRecords);
+    const { title, sections } = await account.readRecord('procedures', 'knee');
+    return {
+      title,
+      sutures: sections.sutures,
+      revisionCount: (await account.listRecords('revisions')).length,
+    };
+  }
+
+  test('leaves only the name after 30 days', async () => {
+    expect(await runAfterDays(31)).toEqual({
+      title: KNEE_CARD.title,
+      sutures: '',
+      revisionCount: 0,
+    });
+  });
+
+  test('changes nothing before 30 days', async () => {
+    expect(await runAfterDays(29)).toMatchObject({
+      sutures: KNEE_CARD.sections.sutures,
+      revisionCount: 1,
+    });
   });
 });
 

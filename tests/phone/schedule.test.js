@@ -6,7 +6,6 @@ import {
   chooseMenuAction,
   choosePickerValue,
   fakeDevice,
-  fillField,
   findHeading,
   KNEE_CARD,
   KNEE_CASE,

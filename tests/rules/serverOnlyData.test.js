@@ -12,7 +12,16 @@ import {
 import { getAdminClient } from '../../dev/seed/adminClient.mjs';
 import { createClient, createSignedOutClient, DENIED } from '../support/rules';
 
-const SERVER_ONLY_COLLECTIONS = ['signInCodes', 'rateLimits'];
+const SERVER_ONLY_COLLECTIONS = [
+  'fileDeletions',
+  'organizations',
+  'passkeyChallenges',
+  'passkeys',
+  'payabilityTables',
+  'photoLinks',
+  'rateLimits',
+  'signInCodes',
+];
 
 let user;
 
@@ -93,6 +102,30 @@ describe.each(SERVER_ONLY_COLLECTIONS)('%s', (collectionName) => {
     ['write', () => setDoc(getDocument(), { ownerId: user.uid })],
     ['delete', () => deleteDoc(getDocument())],
   ])('a user cannot %s', async (_name, runOperation) => {
+    await expect(runOperation()).rejects.toMatchObject(DENIED);
+  });
+});
+
+describe('payabilityCodes', () => {
+  const getCode = (client) => doc(client.firestore, 'payabilityCodes/27447');
+
+  test('a user can read a code', async () => {
+    expect((await getDoc(getCode(user))).get('payable')).toBe(true);
+  });
+
+  test.each([
+    ['a user cannot change a code', () => updateDoc(getCode(user), { payable: false })],
+    [
+      'a user cannot add a code',
+      () => setDoc(doc(user.firestore, 'payabilityCodes/99999'), { payable: true }),
+    ],
+    ['a user cannot delete a code', () => deleteDoc(getCode(user))],
+    [
+      'a user cannot download the table',
+      () => getDocs(collection(user.firestore, 'payabilityCodes')),
+    ],
+    ['a signed-out client cannot read a code', () => getDoc(getCode(createSignedOutClient()))],
+  ])('%s', async (_name, runOperation) => {
     await expect(runOperation()).rejects.toMatchObject(DENIED);
   });
 });

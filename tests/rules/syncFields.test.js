@@ -46,6 +46,18 @@ describe.each(COLLECTION_NAMES)('%s', (collection) => {
     ).resolves.toBeUndefined();
   });
 
+  test('refuses to restore a purged record', async () => {
+    const path = await createRecord(owner, collection, {
+      deleted: true,
+      deletedAt: serverTimestamp(),
+    });
+    await getAdminClient().firestore.doc(path).update({ purgedAt: new Date() });
+
+    await expect(
+      updateRecord(owner, path, { deleted: false, deletedAt: null }),
+    ).rejects.toMatchObject(DENIED);
+  });
+
   test('lets a user learn that a record does not exist', async () => {
     const snapshot = await getDoc(doc(owner.firestore, collection, 'missing'));
 

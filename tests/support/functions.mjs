@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getFunctionsUrl } from '../../dev/environment.mjs';
 import { createAccount } from './accounts.mjs';
 import { TEST_PORTS } from './backend.mjs';
+import { getFunctionsUrl } from '../../dev/environment.mjs';
 
 async function postJson(url, body, headers) {
   const response = await fetch(url, {

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
 
+import { createAccount } from './accounts.mjs';
 import { PROJECT_ID } from '../../dev/environment.mjs';
 import { createBlankRecord } from '../../src/domain/collections';
 import { encodeWrite } from '../../src/services/firebase/documentCodec';
-import { createAccount } from './accounts.mjs';
 
 export const DENIED = { code: 'permission-denied' };
 

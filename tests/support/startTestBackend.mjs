@@ -1,10 +1,10 @@
 import { rm } from 'node:fs/promises';
 
-import { seedDemoData } from '../../dev/seed/index.mjs';
 import { PORTAL_DIRECTORY, TEST_DATA_DIRECTORY, TEST_PORTS } from './backend.mjs';
 import { startBackend } from '../../dev/scripts/backend.mjs';
 import { startExpo } from '../../dev/scripts/childProcess.mjs';
 import { SetupError } from '../../dev/scripts/prerequisites.mjs';
+import { seedDemoData } from '../../dev/seed/index.mjs';
 
 /** Starts freshly seeded emulators that also serve the exported portal. */
 export async function startTestBackend(addCleanup) {

@@ -1,5 +1,5 @@
-import { buildFeeScheduleCsv, CODE_LINES } from '../../../tests/support/feeSchedule.js';
 import { parseFeeSchedule } from './parseFeeSchedule.js';
+import { buildFeeScheduleCsv, CODE_LINES } from '../../../tests/support/feeSchedule.js';
 
 const NOW = Date.UTC(2026, 7, 1);
 const CSV = buildFeeScheduleCsv();

@@ -1,10 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Building2 from 'lucide-react-native/icons/building-2';
 import Settings from 'lucide-react-native/icons/settings';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TABS } from './routes';
 import { useSyncStatus } from '../../features/sync-status/useSyncStatus';
+import { useProfile } from '../../services/hooks';
 import { AppText } from '../../shared/components/AppText';
 import { GradientSurface } from '../../shared/components/GradientSurface';
 import { Icon } from '../../shared/components/Icon';
@@ -45,6 +47,7 @@ function SyncStatusItem() {
 export const Sidebar = memo(function Sidebar({ activeSection }) {
   const styles = useStyles();
   const pushRoute = usePushRoute();
+  const hasOrganization = Boolean(useProfile()?.orgId);
   useKeyboardShortcut('/', () => {
     if (activeSection !== 'Search') pushRoute('Tabs', { screen: 'Search' });
   });
@@ -66,6 +69,14 @@ export const Sidebar = memo(function Sidebar({ activeSection }) {
         />
       ))}
       <View style={styles.spacer} />
+      {hasOrganization && (
+        <SidebarItem
+          label="Organization"
+          icon={Building2}
+          routeName="Organization"
+          isActive={activeSection === 'Organization'}
+        />
+      )}
       <SidebarItem
         label="Settings"
         icon={Settings}

@@ -1,17 +1,23 @@
 import Search from 'lucide-react-native/icons/search';
 
+import { authRoutes } from '../../features/auth/routes';
+import { checklistRoutes } from '../../features/checklist/routes';
+import { exportRoutes } from '../../features/data-export/routes';
+import { importRoutes } from '../../features/data-import/routes';
+import { historyRoutes } from '../../features/history/routes';
 import { journalRoutes } from '../../features/journal/routes';
 import { JournalScreen } from '../../features/journal/screens/JournalScreen';
-import { scheduleRoutes } from '../../features/schedule/routes';
-import { ScheduleScreen } from '../../features/schedule/screens/ScheduleScreen';
-import { SearchScreen } from '../../features/search/screens/SearchScreen';
+import { organizationRoutes } from '../../features/organization/routes';
 import { payabilityRoutes } from '../../features/payability/routes';
 import { photoRoutes } from '../../features/photos/routes';
-import { sharingRoutes } from '../../features/sharing/routes';
 import { procedureRoutes } from '../../features/procedures/routes';
 import { ProcedureListScreen } from '../../features/procedures/screens/ProcedureListScreen';
 import { RECORD_TYPES } from '../../features/records/recordTypes';
+import { scheduleRoutes } from '../../features/schedule/routes';
+import { ScheduleScreen } from '../../features/schedule/screens/ScheduleScreen';
+import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import { settingsRoutes } from '../../features/settings/routes';
+import { sharingRoutes } from '../../features/sharing/routes';
 import { surgeonRoutes } from '../../features/surgeons/routes';
 import { SurgeonListScreen } from '../../features/surgeons/screens/SurgeonListScreen';
 import { syncStatusRoutes } from '../../features/sync-status/routes';
@@ -68,7 +74,13 @@ export const STACK_ROUTES = [
   ...sharingRoutes,
   ...scheduleRoutes,
   ...journalRoutes,
+  ...checklistRoutes,
+  ...historyRoutes,
   ...settingsRoutes,
+  ...authRoutes,
+  ...organizationRoutes,
+  ...exportRoutes,
+  ...importRoutes,
   ...syncStatusRoutes,
 ];
 

@@ -4,6 +4,11 @@ const MESSAGES_BY_REASON = {
   'wrong-code': 'That code isn’t right. Check the latest e-mail and try again.',
   'code-expired': 'That code has expired or was already used. Ask for a new one.',
   'too-many-attempts': 'Too many wrong tries for this code. Ask for a new one.',
+  'passkey-failed': 'This device couldn’t use a passkey. Use an e-mailed code.',
+  'passkey-unknown': 'That passkey was removed from its account. Use an e-mailed code.',
+  'passkey-invalid': 'We couldn’t verify that passkey. Use an e-mailed code.',
+  'passkey-other-address': 'That passkey belongs to a different e-mail address.',
+  'challenge-expired': 'That took too long. Please try again.',
   'mail-failed': 'We couldn’t send the e-mail. Check the address and try again.',
   'account-deleted': 'This account is being deleted. Try again in an hour to start a new one.',
 };

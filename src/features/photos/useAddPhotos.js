@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useEffectEvent } from 'react';
 
+import { addPhotos } from './addPhotos';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import {
@@ -15,7 +16,6 @@ import { useSession } from '../../services/hooks';
 import { useDialog } from '../../shared/dialogs/useDialog';
 import { usePermissionDialog } from '../records/usePermissionDialog';
 import { useTask } from '../records/useTask';
-import { addPhotos } from './addPhotos';
 import { PhotoSourceChooser } from './components/PhotoSourceChooser';
 
 // Holds `{ procedureId, label }` while a picker is open, because Android may end the app behind it.

@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
+import { exportPhoto } from './exportPhoto';
 import { useSession } from '../../services/hooks';
 import { Button } from '../../shared/components/Button';
 import { DialogBody } from '../../shared/dialogs/DialogBody';
@@ -8,7 +9,6 @@ import { useDialog } from '../../shared/dialogs/useDialog';
 import { PatientInformationNotice } from '../records/components/PatientInformationNotice';
 import { useDeleteRecord } from '../records/useDeleteRecord';
 import { useTask } from '../records/useTask';
-import { exportPhoto } from './exportPhoto';
 
 /** Returns the viewer's Share and Delete actions. */
 export function usePhotoActions(photo, { photoIndex, hasFile }) {

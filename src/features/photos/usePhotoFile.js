@@ -30,18 +30,21 @@ export function usePhotoFile({ id, uploadState }) {
     })),
   );
 
+  // A download is attempted again whenever one of these changes.
+  const attemptKey = [id, uploadState, isConnected, isLocal, retryCount].join();
+
   useEffect(() => {
     let isCurrent = true;
     async function loadFile() {
       const isAvailable = await photoLibrary.ensureFile({ id, uploadState });
       const uri = isAvailable ? await photoLibrary.files.getDisplayUri(id) : null;
-      if (isCurrent) setFile({ id, uri, uploadState, retryCount });
+      if (isCurrent) setFile({ id, uri, attemptKey });
     }
     if (isLoaded) loadFile().catch(reportError);
     return () => {
       isCurrent = false;
     };
-  }, [id, isConnected, isLoaded, isLocal, photoLibrary, retryCount, uploadState]);
+  }, [attemptKey, id, isLoaded, photoLibrary, uploadState]);
 
   function retryTransfer() {
     photoLibrary.setUploadState(id, undefined);
@@ -49,8 +52,7 @@ export function usePhotoFile({ id, uploadState }) {
   }
 
   const uri = file?.id === id ? file.uri : null;
-  const isDownloadFailed =
-    file?.id === id && file.uploadState === 'done' && file.retryCount === retryCount && !uri;
+  const isDownloadFailed = file?.attemptKey === attemptKey && !uri;
   const isUploaded = uploadState === 'done' || localUploadState === 'done';
   return {
     uri,

@@ -3,7 +3,6 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 
-import { usePrintActions } from '../sharing/usePrintActions';
 import { usePickSurgeon } from './usePickSurgeon';
 import { useProcedureActions } from './useProcedureActions';
 import { useUnlink } from './useUnlink';
@@ -12,6 +11,7 @@ import { useLocalStore } from '../../services/hooks';
 import { useDialog } from '../../shared/dialogs/useDialog';
 import { buildSurgeonOption } from '../records/recordOptions';
 import { useOptionPicker } from '../records/useOptionPicker';
+import { usePrintActions } from '../sharing/usePrintActions';
 
 /** Returns a function that shows the menu of an open card, which is linked to `surgeons`. */
 export function useCardMenu(procedure, surgeons) {

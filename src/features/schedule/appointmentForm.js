@@ -3,9 +3,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { startOfHour } from 'date-fns/startOfHour';
 import * as z from 'zod/mini';
 
+import { combineDateAndTime, formatInputValue } from './dateTimeValues';
 import { MAX_DURATION_MINUTES } from '../../domain/limits';
 import { createFieldSchema } from '../../domain/schemas';
-import { combineDateAndTime, formatInputValue } from './dateTimeValues';
 
 const FIRST_CASE_TIME = '07:30';
 

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { syncExportedEvents } from './calendarExport';
+import { buildReminderNotifications } from './reminders';
 import {
   areNotificationsSupported,
   clearNotifications,
@@ -12,8 +14,6 @@ import { useLocalStore, useSignOutListener } from '../../services/hooks';
 import { createSerialRunner } from '../../services/serialRunner';
 import { subscribeToCollections } from '../../services/store/subscribeToCollections';
 import { useOpenRecord } from '../records/useOpenRecord';
-import { syncExportedEvents } from './calendarExport';
-import { buildReminderNotifications } from './reminders';
 
 const REMINDER_LOCK = 'reminders';
 

@@ -2,9 +2,6 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { getFieldValue } from '../../domain/changes';
-import { COLLECTIONS } from '../../domain/collections';
-import { normalizeText } from '../../domain/text';
 import { SEARCHED_COLLECTIONS } from './searchIndex';
 import {
   expandLexeme,
@@ -13,6 +10,9 @@ import {
   LEXEME_PATTERN,
   parseQuery,
 } from './tokenizer';
+import { getFieldValue } from '../../domain/changes';
+import { COLLECTIONS } from '../../domain/collections';
+import { normalizeText } from '../../domain/text';
 
 const CONTEXT_LENGTH = 30;
 const SNIPPET_LENGTH = 160;

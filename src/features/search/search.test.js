@@ -1,9 +1,9 @@
-import { CHEN, KNEE_CARD, ORTIZ } from '../../../tests/support/fixtures.mjs';
-import { buildRecord, buildRecords } from '../../../tests/support/records';
 import { findSnippet, splitByMatches } from './highlighting';
 import { searchDocuments } from './searchDocuments';
 import { createSearchIndex } from './searchIndex';
 import { suggestQuery } from './suggestQuery';
+import { CHEN, KNEE_CARD, ORTIZ } from '../../../tests/support/fixtures.mjs';
+import { buildRecord, buildRecords } from '../../../tests/support/records';
 
 async function findIds(values, query) {
   const documents = await createSearchIndex().indexRecords(buildRecords(values));

@@ -1,6 +1,6 @@
+import { parseQuery } from './tokenizer';
 import { getFieldValue } from '../../domain/changes';
 import { COLLECTIONS } from '../../domain/collections';
-import { parseQuery } from './tokenizer';
 
 export const MIN_QUERY_LENGTH = 2;
 

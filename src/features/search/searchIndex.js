@@ -1,3 +1,4 @@
+import { expandLexeme, findPhoneNumbers, joinTokens, LEXEME_PATTERN } from './tokenizer';
 import { selectSortedAppointments } from '../../domain/appointments';
 import { getFieldValue } from '../../domain/changes';
 import { COLLECTIONS } from '../../domain/collections';
@@ -9,7 +10,6 @@ import {
   selectSortedSurgeons,
 } from '../../domain/selectors';
 import { mapInTimeSlices } from '../../shared/utils/timeSlicing';
-import { expandLexeme, findPhoneNumbers, joinTokens, LEXEME_PATTERN } from './tokenizer';
 
 /** The searched collections in display order. A record also matches the titles of its links. */
 export const SEARCHED_COLLECTIONS = {

@@ -1,9 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 import minBy from 'lodash/minBy';
 
-import { normalizeText } from '../../domain/text';
 import { searchDocuments } from './searchDocuments';
 import { LEXEME_PATTERN } from './tokenizer';
+import { normalizeText } from '../../domain/text';
 
 // Only words are corrected. A number one edit away is another size or dose.
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,}$/;

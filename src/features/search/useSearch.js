@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
-import { memoizeByIdentity } from '../../domain/memoize';
-import { reportError } from '../../services/errorReporting';
-import { useLocalState, useLocalStore } from '../../services/hooks';
 import { MIN_QUERY_LENGTH, searchDocuments } from './searchDocuments';
 import { createSearchIndex } from './searchIndex';
 import { suggestQuery } from './suggestQuery';
+import { memoizeByIdentity } from '../../domain/memoize';
+import { reportError } from '../../services/errorReporting';
+import { useLocalState, useLocalStore } from '../../services/hooks';
 
 const SUGGESTION_DELAY_MS = 250;
 

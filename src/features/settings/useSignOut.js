@@ -34,6 +34,6 @@ export function useSignOut() {
         : 'Your cards are removed from this device. They’ll be back when you sign in again.',
       confirmLabel: 'Yes, sign out',
     });
-    if (isConfirmed) await sessionManager.signOut();
+    if (isConfirmed) await sessionManager.signOut(account.uid);
   };
 }

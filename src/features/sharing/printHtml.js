@@ -1,5 +1,6 @@
 import escape from 'lodash/escape';
 
+import { listContactLines } from './shareText';
 import { getLastEditedAt } from '../../domain/changes';
 import { describePhoto } from '../../domain/photos';
 import { SECTIONS } from '../../domain/sections';
@@ -7,7 +8,6 @@ import { formatSurgeonName } from '../../domain/surgeonName';
 import { joinDetails } from '../../domain/text';
 import { formatDate } from '../../services/dateFormat';
 import { PALETTES } from '../../shared/theme';
-import { listContactLines } from './shareText';
 
 const colors = PALETTES.light.base;
 const STYLES = `

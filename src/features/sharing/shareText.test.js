@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import times from 'lodash/times';
 
+import { formatShareText, formatSmsText } from './shareText';
 import { buildPhotos, HIP_CARD, KNEE_CARD, ORTIZ } from '../../../tests/support/fixtures.mjs';
 import { buildRecord } from '../../../tests/support/records';
-import { formatShareText, formatSmsText } from './shareText';
 
 const PHOTOS = buildPhotos(5).map((photo) => buildRecord('photos', photo));
 const PHOTO_URLS = Object.fromEntries(

@@ -1,13 +1,13 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 
+import { renderPrintPage } from './renderPrintPage';
+import { useSharedPhotos } from './useSharedPhotos';
 import { buildFileName } from '../../domain/fileName';
 import { selectProcedurePhotos } from '../../domain/photos';
 import { canSharePdf, printHtml, sharePdf } from '../../services/device/printer';
 import { useSession } from '../../services/hooks';
 import { useTask } from '../records/useTask';
-import { renderPrintPage } from './renderPrintPage';
-import { useSharedPhotos } from './useSharedPhotos';
 
 /** Returns the actions that print the card of `procedure`, or save it as a PDF. */
 export function usePrintActions(procedure, surgeons) {

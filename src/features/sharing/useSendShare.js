@@ -1,3 +1,6 @@
+import { renderPrintPage } from './renderPrintPage';
+import { formatShareText, formatSmsText } from './shareText';
+import { useSharedPhotos } from './useSharedPhotos';
 import { buildFileName } from '../../domain/fileName';
 import { copyText } from '../../services/device/clipboard';
 import { canAttachFiles, composeEmail, composeSms } from '../../services/device/composers';
@@ -7,9 +10,6 @@ import { useDialog } from '../../shared/dialogs/useDialog';
 import { useToast } from '../../shared/toasts/ToastProvider';
 import { exportPhoto } from '../photos/exportPhoto';
 import { useTask } from '../records/useTask';
-import { renderPrintPage } from './renderPrintPage';
-import { formatShareText, formatSmsText } from './shareText';
-import { useSharedPhotos } from './useSharedPhotos';
 
 const COPY_OFFERS = {
   unavailable: {

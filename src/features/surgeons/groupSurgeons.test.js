@@ -1,6 +1,6 @@
+import { findNearestGroup, groupSurgeonsByLetter } from './groupSurgeons';
 import { buildRecords } from '../../../tests/support/records';
 import { selectSortedSurgeons } from '../../domain/selectors';
-import { findNearestGroup, groupSurgeonsByLetter } from './groupSurgeons';
 
 function groupLastNames(lastNames) {
   const { surgeons } = buildRecords({

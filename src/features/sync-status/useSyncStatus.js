@@ -1,3 +1,4 @@
+import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -24,6 +25,13 @@ function describeSyncStatus({ pendingCount, refusedCount, isConnected }) {
       tone: 'warning',
     };
   }
+  if (isConnected === null)
+    return {
+      title: 'Connecting…',
+      subtitle: 'Nothing is waiting on this device.',
+      icon: Cloud,
+      tone: 'neutral',
+    };
   return isConnected
     ? {
         title: 'All changes synced',

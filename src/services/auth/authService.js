@@ -13,8 +13,9 @@ const EXPIRY_CODES = [
 ];
 
 /**
- * Tracks who is signed in. `account`, `{ uid, email, isExpired }`, comes from device storage, so
- * launch never waits for Firebase Auth. `authenticatedUid` is the user that Firebase has confirmed.
+ * Tracks who is signed in. `account`, `{ uid, email, hasPasskey, isExpired }`, comes from device
+ * storage, so launch never waits for Firebase Auth.
+ * `authenticatedUid` is the user that Firebase has confirmed.
  */
 export function createAuthService({ firebaseAuth, deviceStorage, onError }) {
   const storage = createScopedStorage(deviceStorage, 'auth');
@@ -48,9 +49,9 @@ export function createAuthService({ firebaseAuth, deviceStorage, onError }) {
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
 
     /** Completes a sign-in with the reply of the function that verified a code or a passkey. */
-    async signIn({ token, email }) {
+    async signIn({ token, email, hasPasskey = false }) {
       const { user } = await signInWithCustomToken(firebaseAuth, token);
-      await storeAccount({ uid: user.uid, email, isExpired: false });
+      await storeAccount({ uid: user.uid, email, hasPasskey, isExpired: false });
     },
 
     async signOut() {

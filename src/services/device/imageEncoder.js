@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { getResizeConstraint } from '../../domain/photos';
 import { consumeTemporaryFile } from './files';
+import { getResizeConstraint } from '../../domain/photos';
 
 const JPEG_QUALITY = 0.8;
 

@@ -7,6 +7,7 @@ import {
   onSnapshot,
   query,
   Timestamp,
+  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
@@ -70,6 +71,9 @@ export function createFirestoreGateway(firestore, ownerId) {
       const reference = doc(firestore, 'users', ownerId);
       return onSnapshot(reference, { includeMetadataChanges: true }, handleSnapshot, onError);
     },
+
+    updateDisplayName: (displayName) =>
+      updateDoc(doc(firestore, 'users', ownerId), { displayName }),
 
     /** Reopens the SDK's streams, which resets their backoff. */
     async reconnect() {

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
 import { createSerialRunner } from '../serialRunner';
-import { subscribeToCollections } from '../store/subscribeToCollections';
 import { prefetchPhotos } from './photoPrefetch';
 import { uploadPendingPhotos } from './photoUploads';
+import { subscribeToCollections } from '../store/subscribeToCollections';
 
 /** Uploads, prefetches and removes photo files as the records and the network change. */
 export function startPhotoTransfers({ session, connectivity, onError }) {

@@ -1,6 +1,6 @@
-import { buildRecords } from '../../../tests/support/records';
 import { createPhotoLibrary } from './photoLibrary';
 import { uploadPendingPhotos } from './photoUploads';
+import { buildRecords } from '../../../tests/support/records';
 
 /** Runs one pass over a pending local photo, and returns its upload state and attempt times. */
 async function runUploads({ isSynced = true, failureCount = 0, disconnectsOnFailure = false }) {

@@ -16,24 +16,35 @@ const CLIENT_ID_LENGTH = 8;
 const [FIRST_SCREEN_COLLECTION, ...OTHER_COLLECTIONS] = COLLECTION_NAMES;
 
 /** The local store, sync engine and photo files of one signed-in account. */
-export function createSession({ account, deviceStorage, firestore, mediaClient, onError }) {
+export function createSession({
+  account,
+  deviceStorage,
+  firestore,
+  mediaClient,
+  onAccountDeleted,
+  onError,
+}) {
   const storage = createUserStorage(deviceStorage, account.uid);
   const clientId = randomUUID().slice(0, CLIENT_ID_LENGTH);
   const store = createLocalStore({ storage, ownerId: account.uid, clientId });
   const gateway = createFirestoreGateway(firestore, account.uid);
   const syncEngine = createSyncEngine({ store, gateway, onError });
-  const connection = createStore(() => ({ isServerReachable: false }));
+  // Null until the first connection attempt has an outcome.
+  const connection = createStore(() => ({ isServerReachable: null }));
   const photoLibrary = createPhotoLibrary({
     files: createPhotoFiles(account.uid),
     client: mediaClient,
-    isServerReachable: () => connection.getState().isServerReachable,
+    isServerReachable: () => connection.getState().isServerReachable !== false,
   });
   const signOutListeners = new Set();
   let unsubscribeFromProfile = null;
 
   function handleProfile({ profile, isFromServer }) {
     connection.setState({ isServerReachable: isFromServer });
-    if (isFromServer && !isEqual(profile, store.getState().deviceValues.profile)) {
+    if (!isFromServer) return;
+    if (!profile || profile.deletionRequestedAt) {
+      onAccountDeleted(account.uid).catch(onError);
+    } else if (!isEqual(profile, store.getState().deviceValues.profile)) {
       store.setDeviceValue('profile', profile);
     }
   }
@@ -52,6 +63,7 @@ export function createSession({ account, deviceStorage, firestore, mediaClient, 
     photoLibrary,
     signOutListeners,
     stopSync,
+    updateDisplayName: gateway.updateDisplayName,
 
     /** Loads what the first screen shows. */
     async loadInitialData() {

@@ -47,6 +47,16 @@ export function createSessionManager({ auth, createSession, onError }) {
     if (uid) await openSession(account);
   }
 
+  async function endSession(uid, removalOptions) {
+    const { session } = state.getState();
+    if (session?.account.uid !== uid) return;
+    const listeners = [...session.signOutListeners];
+    await closeSession();
+    await auth.signOut();
+    await Promise.all(listeners.map((listener) => listener().catch(onError)));
+    await session.removeDeviceData(removalOptions);
+  }
+
   function handleAuthChange() {
     updateSync();
     runTransition(updateSession).catch(setLoadError);
@@ -73,16 +83,10 @@ export function createSessionManager({ auth, createSession, onError }) {
       await runTransition(closeSession);
     },
 
-    /** Signs out in every tab and removes the device's copy. */
-    signOut: ({ keepsUnsyncedData = true } = {}) =>
-      runTransition(async () => {
-        const { session } = state.getState();
-        if (!session) return;
-        const listeners = [...session.signOutListeners];
-        await closeSession();
-        await auth.signOut();
-        await Promise.all(listeners.map((listener) => listener().catch(onError)));
-        await session.removeDeviceData({ keepsUnsyncedData });
-      }),
+    /** Signs out in every tab and removes the device's copy, except what exists only here. */
+    signOut: (uid) => runTransition(() => endSession(uid, { keepsUnsyncedData: true })),
+
+    removeDeletedAccount: (uid) =>
+      runTransition(() => endSession(uid, { keepsUnsyncedData: false })),
   };
 }

@@ -11,6 +11,7 @@ import {
 } from './storageLayout';
 import { getRecordKey } from '../../domain/collections';
 import { createFieldTimestamp } from '../../domain/fieldTimestamp';
+import { isRevisionExpired } from '../../domain/revisions';
 import { createWriteBuffer } from '../storage/writeBuffer';
 
 const SERVER_STATE_LOCK = 'serverState';
@@ -89,11 +90,11 @@ export function createLocalStore({ storage, ownerId, clientId, getNow = Date.now
       await loadEntries([MUTATION_PREFIX, CURSOR_PREFIX, DEVICE_VALUE_PREFIX]);
     },
 
-    /** Loads one collection's server copies and removes those past their `expiresAt`. */
+    /** Loads one collection's server copies and removes expired revisions. */
     async loadCollection(collection) {
       const entries = await storage.readEntriesByPrefix([`${RECORD_PREFIX}${collection}/`]);
-      const now = getNow();
-      const isExpired = ([, record]) => record?.expiresAt <= now;
+      const isExpired = ([, record]) =>
+        collection === 'revisions' && isRevisionExpired(record, getState().records, getNow());
       setState((state) => ({
         ...reduceEntries(
           state,

@@ -10,6 +10,10 @@ export function selectIsCollectionComplete(state, collection) {
   return state.loadedCollections.includes(collection) && collection in state.cursors;
 }
 
+export function selectHasAllData(state) {
+  return COLLECTION_NAMES.every((collection) => selectIsCollectionComplete(state, collection));
+}
+
 export function selectDraftCount(state) {
   return Object.keys(state.deviceValues).filter((name) => name.startsWith(DRAFT_PREFIX)).length;
 }

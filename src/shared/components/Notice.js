@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
-import { WrappingRow } from './WrappingRow';
+import { TextButtonRow } from './TextButtonRow';
 
 /** An inline message. Each of `actions` is `{ label, onPress }`. */
 export function Notice({ title, message, icon = Info, tone = 'info', actions = [], style }) {
@@ -20,19 +19,7 @@ export function Notice({ title, message, icon = Info, tone = 'info', actions = [
           )}
           {message}
         </AppText>
-        {actions.length > 0 && (
-          <WrappingRow style={styles.actions}>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                variant="text"
-                tone={tone}
-                style={styles.action}
-                {...action}
-              />
-            ))}
-          </WrappingRow>
-        )}
+        <TextButtonRow actions={actions} tone={tone} />
       </View>
     </View>
   );
@@ -46,6 +33,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   content: { flex: 1 },
-  actions: { rowGap: 0, marginLeft: -spacing.sm, marginBottom: -spacing.sm },
-  action: { flexShrink: 1 },
 });

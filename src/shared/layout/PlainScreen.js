@@ -22,6 +22,7 @@ export function PlainScreen({
   title,
   hasCloseButton = false,
   isFullWidth = false,
+  isFullHeight = false,
   headerActions = [],
   footerActions = [],
   children,
@@ -50,7 +51,9 @@ export function PlainScreen({
         ))}
       </View>
       {banner}
-      <View style={[styles.body, !isFullWidth && styles.column]}>{children}</View>
+      <View style={[styles.body, !isFullWidth && styles.column, isFullHeight && styles.tallBody]}>
+        {children}
+      </View>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter actions={footerActions} />
       </KeyboardStickyView>
@@ -72,5 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1, marginLeft: spacing.xs },
   body: { flexGrow: 1, flexShrink: 1 },
+  // A portal dialog takes its height from its content, and a virtualized list has none of its own.
+  tallBody: { flexBasis: 720 },
   column: { width: '100%', maxWidth: 820, alignSelf: 'center' },
 }));

@@ -3,13 +3,14 @@ import { deleteApp, getApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 import { Linking } from 'react-native';
 
+import { fakeDevice } from './fakeDevice';
 import { createEmulatorOptions } from '../../../dev/emulatorOptions';
 import { App } from '../../../src/app/App';
 import { COLLECTION_NAMES } from '../../../src/domain/collections';
 import { createServices } from '../../../src/services/createServices';
-import { fakeDevice } from './fakeDevice';
 
-export const { createAccount, createEmail, readSignInCode } = global.nodeHelpers;
+export const { createAccount, createEmail, createOrganization, readSignInCode } =
+  global.nodeHelpers;
 
 let networkProxy;
 let services = null;

@@ -27,6 +27,8 @@ function createInitialState() {
     composedTexts: [],
     sharedFileUris: [],
     printedPages: [],
+    pickedDocument: null,
+    hapticCount: 0,
   };
 }
 

@@ -1,7 +1,7 @@
-import { COLLECTION_NAMES } from '../../../src/domain/collections';
 import { findDivergences, findLostTexts, findOneSidedLinks } from './invariants';
 import { startDevice } from './simulatedDevice';
 import { buildInitialChanges, DEVICE_COUNT, STEPS } from './simulationSteps';
+import { COLLECTION_NAMES } from '../../../src/domain/collections';
 
 const DAY_MS = 86_400_000;
 const CONVERGENCE_POLL_MS = 250;

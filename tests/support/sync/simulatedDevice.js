@@ -1,9 +1,9 @@
+import { createFaultyGateway } from './faultyGateway';
+import { createFaultyStorage } from './faultyStorage';
 import { COLLECTION_NAMES } from '../../../src/domain/collections';
 import { createUserStorage } from '../../../src/services/storage/scopedStorage';
 import { createLocalStore } from '../../../src/services/store/localStore';
 import { createSyncEngine } from '../../../src/services/sync/syncEngine';
-import { createFaultyGateway } from './faultyGateway';
-import { createFaultyStorage } from './faultyStorage';
 
 /** Runs the real store and sync engine on a disk and a network that fail as `device.faults` says. */
 export async function startDevice(server, { name, ownerId = 'owner', clockOffsetMs = 0 }) {

@@ -22,7 +22,7 @@ function ResendButton({ sentAt, onPress }) {
   );
 }
 
-export function CodeStep({ email, onBack }) {
+export function CodeStep({ email, backLabel = 'Change address', onBack, onSignedIn }) {
   const { auth, callFunction } = useServices();
   const { isPending, errorMessage, setErrorMessage, runRequest } = useSignInRequest();
   const [code, setCode] = useState('');
@@ -40,9 +40,10 @@ export function CodeStep({ email, onBack }) {
   function verifyCode(digits) {
     if (digits.length !== CODE_LENGTH)
       return setErrorMessage('Enter the 6 digits from the e-mail.');
-    return runRequest(async () =>
-      auth.signIn(await callFunction('verifySignInCode', { email, code: digits })),
-    );
+    return runRequest(async () => {
+      await auth.signIn(await callFunction('verifySignInCode', { email, code: digits }));
+      onSignedIn?.();
+    });
   }
 
   function handleChangeText(text) {
@@ -77,7 +78,7 @@ export function CodeStep({ email, onBack }) {
       />
       <Button label="Sign in" isLoading={isPending} onPress={() => verifyCode(code)} />
       <WrappingRow style={styles.links}>
-        <Button variant="text" label="Change address" onPress={onBack} />
+        <Button variant="text" label={backLabel} onPress={onBack} />
         <ResendButton sentAt={sentAt} onPress={resendCode} />
       </WrappingRow>
     </>

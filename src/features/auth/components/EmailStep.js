@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { TextField } from '../../../shared/components/TextField';
 import { useSignInRequest } from '../useSignInRequest';
+import { PasskeySignInButton } from './PasskeySignInButton';
 
 export function EmailStep({ email, onChangeEmail, onCodeSent }) {
   const { callFunction } = useServices();
@@ -36,6 +37,10 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }) {
         onSubmitEditing={sendCode}
       />
       <Button label="E-mail me a code" icon={Mail} isLoading={isPending} onPress={sendCode} />
+      <AppText variant="secondary" color="textSecondary" style={styles.hint}>
+        or
+      </AppText>
+      <PasskeySignInButton typedEmail={email} />
       <AppText variant="secondary" color="textSecondary" style={styles.hint}>
         New here? Your first code creates your account.
       </AppText>

@@ -11,6 +11,8 @@ import { useLocalState, useLocalStore, useRecord } from '../../../services/hooks
 import { useDialog } from '../../../shared/dialogs/useDialog';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { spacing } from '../../../shared/theme';
+import { ConflictNotice } from '../../history/components/ConflictNotice';
+import { useHistoryAction } from '../../history/useHistoryAction';
 import { UnavailableRecordScreen } from '../../records/components/RecordGuard';
 import { NoteFields } from '../components/NoteFields';
 import { NoteLinkChips } from '../components/NoteLinkChips';
@@ -29,7 +31,7 @@ function NoteEditor({ noteId, note, initialLinks }) {
   const dialog = useDialog();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const actions = [useDeleteNoteAction(noteId)];
+  const actions = [useHistoryAction('journalNotes', noteId), useDeleteNoteAction(noteId)];
   const menuAction = {
     label: 'More actions',
     icon: Ellipsis,
@@ -58,6 +60,7 @@ function NoteEditor({ noteId, note, initialLinks }) {
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
         <View style={[styles.content, !isKeyboardVisible && { marginBottom: insets.bottom }]}>
+          <ConflictNotice collection="journalNotes" recordId={noteId} />
           {!isKeyboardVisible && (
             <NoteLinkChips links={note ?? initialLinks} onChange={saveLinks} />
           )}

@@ -2,12 +2,13 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PhotoLabelControl } from './PhotoLabelControl';
 import { buildUpdateChanges } from '../../../domain/changes';
 import { useLocalStore } from '../../../services/hooks';
 import { TextField } from '../../../shared/components/TextField';
 import { createThemedStyles, spacing } from '../../../shared/theme';
+import { ConflictNotice } from '../../history/components/ConflictNotice';
 import { useAutosavedField } from '../../records/useAutosavedField';
-import { PhotoLabelControl } from './PhotoLabelControl';
 
 export function PhotoDetailsPanel({ photo }) {
   const styles = useStyles();
@@ -18,6 +19,7 @@ export function PhotoDetailsPanel({ photo }) {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.panel}>
       <View style={[styles.content, { marginBottom: insets.bottom }]}>
+        <ConflictNotice collection="photos" recordId={photo.id} />
         <PhotoLabelControl
           value={photo.label}
           onChange={(label) => store.commitChanges(buildUpdateChanges('photos', photo, { label }))}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { PhotoLabelControl } from './PhotoLabelControl';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { DialogBody } from '../../../shared/dialogs/DialogBody';
-import { PhotoLabelControl } from './PhotoLabelControl';
 
 export function PhotoSourceChooser({ sources, onChoose }) {
   const [label, setLabel] = useState('backTable');

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { FilterChip } from './FilterChip';
 import { ProcedureRow } from './ProcedureRow';
+import { getPayabilityState } from '../../../domain/payability';
 import { selectSortedSurgeons } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { GroupedList } from '../../../shared/components/GroupedList';
 import { WrappingRow } from '../../../shared/components/WrappingRow';
 import { spacing } from '../../../shared/theme';
-import { getPayabilityState } from '../../../domain/payability';
 import { STATE_BADGES } from '../../payability/wording';
 import { buildSurgeonOption } from '../../records/recordOptions';
 

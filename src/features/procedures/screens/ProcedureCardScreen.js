@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 
@@ -7,11 +8,14 @@ import { selectSurgeonsByIds } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { ConflictNotice } from '../../history/components/ConflictNotice';
+import { useHistoryAction } from '../../history/useHistoryAction';
 import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { PayabilityButton } from '../../payability/components/PayabilityButton';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useKeepAwakeWhileFocused } from '../../records/useKeepAwakeWhileFocused';
+import { CardFreshness } from '../components/CardFreshness';
 import { SectionGrid } from '../components/SectionGrid';
 import { SharedCardNotice } from '../components/SharedCardNotice';
 import { SurgeonSummaries } from '../components/SurgeonSummaries';
@@ -22,6 +26,7 @@ function ProcedureCard({ procedure, sectionKey }) {
   const scrollViewRef = useRef(null);
   const surgeons = selectSurgeonsByIds(useCollection('surgeons'), procedure.surgeonIds);
   const showCardMenu = useCardMenu(procedure, surgeons);
+  const historyAction = useHistoryAction('procedures', procedure.id);
   const params = { procedureId: procedure.id };
   useKeepAwakeWhileFocused();
 
@@ -29,12 +34,22 @@ function ProcedureCard({ procedure, sectionKey }) {
     <DetailScreen
       title={procedure.title}
       badges={<PayabilityButton procedure={procedure} />}
-      headerActions={[{ label: 'More actions', icon: Ellipsis, onPress: showCardMenu }]}
+      headerActions={[
+        historyAction,
+        { label: 'More actions', icon: Ellipsis, onPress: showCardMenu },
+      ]}
       footerActions={[
         { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },
+        {
+          label: 'Start setup',
+          icon: ListChecks,
+          onPress: () => navigation.navigate('Checklist', params),
+        },
       ]}
     >
       <ScreenScrollView ref={scrollViewRef}>
+        <ConflictNotice collection="procedures" recordId={procedure.id} />
+        <CardFreshness procedure={procedure} />
         <SurgeonSummaries surgeons={surgeons} />
         <SharedCardNotice procedure={procedure} surgeons={surgeons} />
         <PhotoStrip procedureId={procedure.id} />

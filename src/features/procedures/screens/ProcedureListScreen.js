@@ -7,6 +7,7 @@ import { useCollection } from '../../../services/hooks';
 import { TabScreen } from '../../../shared/layout/TabScreen';
 import { CollectionEmptyState } from '../../records/components/CollectionEmptyState';
 import { useCountSubtitle } from '../../records/useCountSubtitle';
+import { useImportAction } from '../../records/useImportAction';
 import { FilteredProcedureList } from '../components/FilteredProcedureList';
 
 export function ProcedureListScreen() {
@@ -18,6 +19,7 @@ export function ProcedureListScreen() {
     icon: Plus,
     onPress: () => navigation.navigate('ProcedureEdit'),
   };
+  const importAction = useImportAction();
   const isEmpty = procedures.length === 0;
 
   return (
@@ -28,7 +30,7 @@ export function ProcedureListScreen() {
           icon={ClipboardList}
           title="Write your first card"
           message="Positioning, instruments, sutures and photos of the setup, ready before the case."
-          actions={[addAction]}
+          actions={[addAction, importAction]}
         />
       ) : (
         <FilteredProcedureList procedures={procedures} />

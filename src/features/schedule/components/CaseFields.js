@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { useWatch } from 'react-hook-form';
 
+import { RecordPickerField } from './RecordPickerField';
 import { selectSortedProcedures, selectSortedSurgeons } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
 import { buildProcedureOption, buildSurgeonOption } from '../../records/recordOptions';
-import { RecordPickerField } from './RecordPickerField';
 
 /** The surgeon and procedure of an appointment. The chosen surgeon's procedures come first. */
 export function CaseFields({ form }) {

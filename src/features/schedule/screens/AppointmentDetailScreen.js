@@ -4,6 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -18,6 +19,8 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { useDialog } from '../../../shared/dialogs/useDialog';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { ConflictNotice } from '../../history/components/ConflictNotice';
+import { useHistoryAction } from '../../history/useHistoryAction';
 import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { EditableTextCard } from '../../records/components/EditableTextCard';
 import { RecordGuard } from '../../records/components/RecordGuard';
@@ -59,27 +62,34 @@ function AppointmentDetail({ appointment }) {
   const actions = useAppointmentActions(appointment);
   const { title, surgeon, procedure } = useAppointmentDescription(appointment);
   const { id: appointmentId, surgeonId, procedureId } = appointment;
+  const historyAction = useHistoryAction('appointments', appointmentId);
+  const editAction = {
+    label: 'Edit',
+    icon: Pencil,
+    onPress: () => navigation.navigate('AppointmentEdit', { appointmentId }),
+  };
+  const setupAction = {
+    label: 'Start setup',
+    icon: ListChecks,
+    onPress: () => navigation.navigate('Checklist', { procedureId, appointmentId }),
+  };
 
   return (
     <DetailScreen
       title={title}
       subtitle={format(appointment.startAt, 'EEEE, MMMM d, yyyy')}
       headerActions={[
+        historyAction,
         {
           label: 'More actions',
           icon: Ellipsis,
           onPress: () => dialog.showMenu({ title, actions }),
         },
       ]}
-      footerActions={[
-        {
-          label: 'Edit',
-          icon: Pencil,
-          onPress: () => navigation.navigate('AppointmentEdit', { appointmentId }),
-        },
-      ]}
+      footerActions={procedure && !procedure.deleted ? [editAction, setupAction] : [editAction]}
     >
       <ScreenScrollView>
+        <ConflictNotice collection="appointments" recordId={appointmentId} />
         <OverlapNotice appointment={appointment} />
         {areNotificationsSupported && appointment.reminderMin !== null && (
           <ReminderPermissionNotice />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
+import { buildCreateChanges } from '../../../domain/changes';
 import { COLLECTIONS } from '../../../domain/collections';
+import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { createRecordId } from '../../../services/createRecordId';
 import { useLocalStore } from '../../../services/hooks';
 import { FormTextField } from '../../../shared/components/FormTextField';
@@ -34,7 +35,7 @@ function AppointmentForm({ appointment, template }) {
 
   function updateAppointment({ values, changedValues, loadedRecord }) {
     store.commitChanges(
-      buildUpdateChanges(
+      buildUpdateChangesWithHistory(
         'appointments',
         loadedRecord,
         convertToRecordValues(values, changedValues),

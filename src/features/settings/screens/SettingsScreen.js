@@ -1,39 +1,90 @@
+import Constants from 'expo-constants';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Download from 'lucide-react-native/icons/download';
+import FileInput from 'lucide-react-native/icons/file-input';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import User from 'lucide-react-native/icons/user';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 
-import { useProfile, useSession } from '../../../services/hooks';
+import { getProfileInitials } from '../../../domain/profile';
+import { useSession } from '../../../services/hooks';
+import { useCachedFunction } from '../../../services/useCachedFunction';
+import { AppText } from '../../../shared/components/AppText';
+import { Avatar } from '../../../shared/components/Avatar';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { useSyncStatus } from '../../sync-status/useSyncStatus';
+import { AppearanceControl } from '../components/AppearanceControl';
+import { useDisplayName } from '../displayName';
 import { useSignOut } from '../useSignOut';
 
 export function SettingsScreen({ navigation }) {
-  const { account } = useSession();
-  const profile = useProfile();
+  const { email } = useSession().account;
+  const displayName = useDisplayName();
+  const membership = useCachedFunction('getMembership').reply;
   const syncStatus = useSyncStatus();
   const confirmSignOut = useSignOut();
+  const createOpener = (routeName) => () => navigation.navigate(routeName);
 
   return (
     <PlainScreen title="Settings">
       <ScreenScrollView>
         <RowGroup>
           <ListRow
-            icon={User}
-            title={profile?.displayName || 'Your account'}
-            subtitle={account.email}
+            leading={
+              <Avatar initials={getProfileInitials({ displayName, email })} size={40} isFilled />
+            }
+            title={displayName || 'Add your name'}
+            subtitle={email}
+            onPress={createOpener('Profile')}
+          />
+          <ListRow icon={KeyRound} title="Passkeys" onPress={createOpener('Passkeys')} />
+          <ListRow
+            icon={Building2}
+            tone="admin"
+            title="Organization"
+            subtitle={membership?.organization?.name}
+            onPress={createOpener('Organization')}
           />
         </RowGroup>
         <SectionHeader title="Sync" />
         <RowGroup>
-          <ListRow {...syncStatus} onPress={() => navigation.navigate('SyncStatus')} />
+          <ListRow {...syncStatus} onPress={createOpener('SyncStatus')} />
         </RowGroup>
+        <SectionHeader title="Your data" />
+        <RowGroup>
+          <ListRow icon={Download} title="Export all data" onPress={createOpener('Export')} />
+          <ListRow icon={FileInput} title="Import" onPress={createOpener('Import')} />
+          <ListRow
+            icon={ArchiveRestore}
+            title="Recently deleted"
+            onPress={createOpener('RecentlyDeleted')}
+          />
+        </RowGroup>
+        <SectionHeader title="Appearance" />
+        <AppearanceControl />
         <RowGroup>
           <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={confirmSignOut} />
+          <ListRow
+            icon={Trash2}
+            tone="danger"
+            title="Delete account"
+            onPress={createOpener('DeleteAccount')}
+          />
         </RowGroup>
+        <AppText variant="secondary" color="textSecondary" style={styles.version}>
+          Scrubfolio {Constants.expoConfig.version}
+        </AppText>
       </ScreenScrollView>
     </PlainScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  version: { textAlign: 'center' },
+});

@@ -2,14 +2,14 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 
+import { selectProcedurePhotos } from '../../../domain/photos';
 import { selectProceduresByIds } from '../../../domain/selectors';
+import { formatCount } from '../../../domain/text';
 import { useCollection } from '../../../services/hooks';
 import { ActionRow } from '../../../shared/components/ActionRow';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
-import { selectProcedurePhotos } from '../../../domain/photos';
-import { formatCount } from '../../../domain/text';
 import { PayabilityBadges } from '../../payability/components/PayabilityBadges';
 import { useUnlink } from '../../procedures/useUnlink';
 import { useOpenRecord } from '../../records/useOpenRecord';

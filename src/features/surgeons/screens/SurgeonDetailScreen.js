@@ -9,6 +9,8 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { useDialog } from '../../../shared/dialogs/useDialog';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { ConflictNotice } from '../../history/components/ConflictNotice';
+import { useHistoryAction } from '../../history/useHistoryAction';
 import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { ContactCard } from '../components/ContactCard';
@@ -20,6 +22,7 @@ function SurgeonDetail({ surgeon }) {
   const navigation = useNavigation();
   const dialog = useDialog();
   const actions = useSurgeonActions(surgeon);
+  const historyAction = useHistoryAction('surgeons', surgeon.id);
   const title = formatSurgeonName(surgeon);
   const params = { surgeonId: surgeon.id };
 
@@ -29,6 +32,7 @@ function SurgeonDetail({ surgeon }) {
       subtitle={joinDetails(surgeon.specialty, surgeon.hospital)}
       leading={<Avatar initials={getSurgeonInitials(surgeon)} size={64} isFilled />}
       headerActions={[
+        historyAction,
         {
           label: 'More actions',
           icon: Ellipsis,
@@ -41,6 +45,7 @@ function SurgeonDetail({ surgeon }) {
       ]}
     >
       <ScreenScrollView>
+        <ConflictNotice collection="surgeons" recordId={surgeon.id} />
         <ContactCard surgeon={surgeon} />
         <PreferencesSection surgeon={surgeon} />
         <LinkedProcedures surgeon={surgeon} />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 
-import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
+import { buildCreateChanges } from '../../../domain/changes';
 import { COLLECTIONS } from '../../../domain/collections';
+import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { surgeonSchema } from '../../../domain/schemas';
 import { createRecordId } from '../../../services/createRecordId';
 import { useLocalStore } from '../../../services/hooks';
@@ -22,7 +23,7 @@ function SurgeonForm({ surgeon }) {
   }
 
   function updateSurgeon({ changedValues, loadedRecord }) {
-    store.commitChanges(buildUpdateChanges('surgeons', loadedRecord, changedValues));
+    store.commitChanges(buildUpdateChangesWithHistory('surgeons', loadedRecord, changedValues));
     navigation.goBack();
   }
 

@@ -1,14 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { StyleSheet } from 'react-native';
 
 import { copyText } from '../../../services/device/clipboard';
 import { useLocalStore } from '../../../services/hooks';
-import { Button } from '../../../shared/components/Button';
 import { ListRow } from '../../../shared/components/ListRow';
-import { WrappingRow } from '../../../shared/components/WrappingRow';
+import { TextButtonRow } from '../../../shared/components/TextButtonRow';
 import { useDialog } from '../../../shared/dialogs/useDialog';
-import { spacing } from '../../../shared/theme';
 import { useToast } from '../../../shared/toasts/ToastProvider';
 import { describeMutation } from '../describeMutation';
 
@@ -33,16 +30,11 @@ export function MutationRow({ mutation, isRefused }) {
     if (isConfirmed) store.removeMutations([mutation.id]);
   }
 
+  const copyAction = { label: 'Copy text', onPress: copyMutationText };
+  const discardAction = { label: 'Discard', tone: 'danger', onPress: discardMutation };
   return (
     <ListRow icon={CloudAlert} tone="danger" title={title} subtitle={summary}>
-      <WrappingRow style={styles.actions}>
-        {text !== '' && <Button variant="text" label="Copy text" onPress={copyMutationText} />}
-        <Button variant="text" tone="danger" label="Discard" onPress={discardMutation} />
-      </WrappingRow>
+      <TextButtonRow actions={text === '' ? [discardAction] : [copyAction, discardAction]} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginLeft: -spacing.sm, marginBottom: -spacing.sm },
-});

@@ -1,0 +1,89 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { StyleSheet } from 'react-native';
+
+import { selectSurgeonsByIds } from '../../../domain/selectors';
+import { useCollection, useLocalState, useRecord } from '../../../services/hooks';
+import { AppText } from '../../../shared/components/AppText';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { DetailScreen } from '../../../shared/layout/DetailScreen';
+import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { PhotoStrip } from '../../photos/components/PhotoStrip';
+import { SurgeonSummaries } from '../../procedures/components/SurgeonSummaries';
+import { RecordGuard } from '../../records/components/RecordGuard';
+import { useKeepAwakeWhileFocused } from '../../records/useKeepAwakeWhileFocused';
+import { countProgress } from '../buildChecklist';
+import { ChecklistGroup } from '../components/ChecklistGroup';
+import { useChecklist } from '../useChecklist';
+import { useChecklistActions } from '../useChecklistActions';
+
+function Checklist({ procedure, appointmentId }) {
+  const checklist = useChecklist(procedure, appointmentId);
+  const { groups, checkedIds, toggleRow } = checklist;
+  const progress = countProgress(
+    groups.flatMap((group) => group.rows),
+    checkedIds,
+  );
+  const { footerActions, openCard } = useChecklistActions(procedure, { checklist, progress });
+  const caseSurgeonId = useRecord('appointments', appointmentId)?.surgeonId;
+  const surgeons = selectSurgeonsByIds(
+    useCollection('surgeons'),
+    caseSurgeonId ? [caseSurgeonId] : procedure.surgeonIds,
+  );
+  useKeepAwakeWhileFocused();
+
+  if (groups.length === 0) {
+    return (
+      <DetailScreen title={procedure.title}>
+        <EmptyState
+          icon={ListChecks}
+          title="Nothing to set up yet"
+          message="Each line that you write on the card becomes a line to check here."
+          actions={[{ label: 'Write the card', onPress: openCard }]}
+        />
+      </DetailScreen>
+    );
+  }
+
+  const progressRow = (
+    <>
+      <ProgressBar label="Setup progress" {...progress} style={styles.progressBar} />
+      <AppText variant="rowTitle">{`${progress.value} of ${progress.maximum}`}</AppText>
+    </>
+  );
+  return (
+    <DetailScreen title={procedure.title} badges={progressRow} footerActions={footerActions}>
+      <ScreenScrollView>
+        <SurgeonSummaries surgeons={surgeons} />
+        <PhotoStrip procedureId={procedure.id} isReadOnly />
+        {groups.map((group) => (
+          <ChecklistGroup
+            key={group.key}
+            group={group}
+            checkedIds={checkedIds}
+            onToggle={toggleRow}
+          />
+        ))}
+      </ScreenScrollView>
+    </DetailScreen>
+  );
+}
+
+export function ChecklistScreen({ route }) {
+  const { procedureId, appointmentId } = route.params;
+  // The checklist chooses its case from the appointments when it opens.
+  const areAppointmentsLoaded = useLocalState((state) =>
+    state.loadedCollections.includes('appointments'),
+  );
+  return (
+    <RecordGuard collection="procedures" recordId={procedureId}>
+      {(procedure) =>
+        areAppointmentsLoaded && <Checklist procedure={procedure} appointmentId={appointmentId} />
+      }
+    </RecordGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressBar: { flex: 1 },
+});

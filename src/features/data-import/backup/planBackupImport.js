@@ -1,0 +1,103 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+
+import { buildUpdateChanges } from '../../../domain/changes';
+import { COLLECTION_NAMES, createBlankRecord } from '../../../domain/collections';
+import { buildLinkChanges } from '../../../domain/links';
+import { formatRecordTitle } from '../../../domain/recordTitle';
+import { flattenSections } from '../../../domain/sections';
+import { formatCount } from '../../../domain/text';
+import { mapInTimeSlices } from '../../../shared/utils/timeSlicing';
+import { deriveAvailableId } from '../deriveRecordId';
+
+// The timestamp of a value that has none, which loses to every edit.
+const OLDEST_TIMESTAMP = '000000000000000-import';
+
+/** Keeps an id of the same account, unless its record was purged and can only return as a new one. */
+function createIdMapper(sourceOwnerId, { records, ownerId }) {
+  const isPurged = (id) =>
+    COLLECTION_NAMES.some((collection) => records[collection].get(id)?.purgedAt);
+  return memoize((id) =>
+    sourceOwnerId === ownerId && !isPurged(id) ? id : deriveAvailableId(ownerId, id, isPurged),
+  );
+}
+
+function listFieldValues(
+  { id: _id, fieldUpdatedAt: _timestamps, surgeonIds: _links, sections, ...values },
+  mapId,
+) {
+  const mappedValues = mapValues(values, (value, field) => {
+    if (field.endsWith('Ids')) return value.map(mapId);
+    return field.endsWith('Id') && value ? mapId(value) : value;
+  });
+  return { ...mappedValues, ...(sections && flattenSections(sections)) };
+}
+
+/** Each change keeps its exported timestamp, so that here and on the server a newer edit wins. */
+function buildRecordChanges(collection, source, target, { mapId, exportedSurgeonIds }) {
+  const getTimestamp = (field) => source.fieldUpdatedAt[field] ?? OLDEST_TIMESTAMP;
+  const isNewer = (updatedAt, targetField) =>
+    updatedAt > (target.fieldUpdatedAt[targetField] ?? '');
+
+  const fieldChanges = buildUpdateChanges(collection, target, listFieldValues(source, mapId))
+    .map((change) => ({ ...change, baseUpdatedAt: null, updatedAt: getTimestamp(change.field) }))
+    .filter(({ updatedAt, field }) => isNewer(updatedAt, field));
+
+  const linkChanges = (source.surgeonIds ?? []).flatMap((surgeonId) => {
+    const updatedAt = getTimestamp(`surgeonIds.${surgeonId}`);
+    const isMissing =
+      exportedSurgeonIds.has(surgeonId) && !target.surgeonIds.includes(mapId(surgeonId));
+    if (!isMissing || !isNewer(updatedAt, `surgeonIds.${mapId(surgeonId)}`)) return [];
+    return buildLinkChanges(mapId(surgeonId), target.id).map((change) => ({
+      ...change,
+      updatedAt,
+    }));
+  });
+  return [...fieldChanges, ...linkChanges];
+}
+
+function getStatus(target, changes) {
+  if (target.createdAt === null) return 'new';
+  return changes.length > 0 ? 'updated' : 'unchanged';
+}
+
+/** Plans the import of `backup` into `context.records`, as planSpreadsheetImport does for a table. */
+export async function planBackupImport(backup, context) {
+  const { account, records: sources } = backup.data;
+  const mapId = createIdMapper(account.id, context);
+  const exportedSurgeonIds = new Set(sources.surgeons.map(({ id }) => id));
+
+  function planRecord([collection, source]) {
+    const id = mapId(source.id);
+    const target =
+      context.records[collection].get(id) ?? createBlankRecord(collection, id, context.ownerId);
+    const changes = buildRecordChanges(collection, source, target, { mapId, exportedSurgeonIds });
+    const needsFile = target.uploadState === 'pending' && backup.hasPhoto(source.id);
+    return {
+      id,
+      collection,
+      changes,
+      title: formatRecordTitle(collection, source),
+      status: getStatus(target, changes),
+      isHidden: source.deleted || collection === 'revisions',
+      readPhoto: needsFile ? () => backup.readPhoto(source.id) : undefined,
+    };
+  }
+
+  const entries = COLLECTION_NAMES.flatMap((collection) =>
+    sources[collection].map((source) => [collection, source]),
+  );
+  const items = await mapInTimeSlices(entries, planRecord);
+  const lacksFile = ({ collection, status, readPhoto }) =>
+    collection === 'photos' && status === 'new' && !readPhoto;
+  const missingCount = items.filter((item) => lacksFile(item) && !item.isHidden).length;
+  const problem = {
+    id: 'photos',
+    title: formatCount(missingCount, 'photo'),
+    reason: 'This file doesn’t have the pictures. Import the ZIP export to get them.',
+  };
+  return {
+    items: items.filter((item) => !lacksFile(item)),
+    problems: missingCount > 0 ? [problem] : [],
+  };
+}

@@ -1,0 +1,2 @@
+/** A problem with the chosen file. Its `message` is shown to the user. */
+export class ImportError extends Error {}

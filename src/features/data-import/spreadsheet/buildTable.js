@@ -1,0 +1,54 @@
+import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
+
+import { formatNumber } from '../../../domain/text';
+import { ImportError } from '../importError';
+import { findColumnTarget } from './columns';
+
+export const MAX_ROW_COUNT = 20_000;
+const MAX_COLUMN_COUNT = 200;
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
+/** Rates `cells` as a header row: by known names first, and by filled cells among equals. */
+export function rateHeader(cells) {
+  const filledCells = cells.filter(Boolean);
+  const knownCount = filledCells.filter((cell) => findColumnTarget(cell) !== 'text').length;
+  return knownCount * MAX_COLUMN_COUNT + filledCells.length;
+}
+
+/** Turns a grid of strings into `{ headers, rows }`, without title rows, blank rows or blank columns. */
+export function buildTable(grid) {
+  const filledRows = grid
+    .map((cells, rowIndex) => ({
+      rowNumber: rowIndex + 1,
+      cells: cells.map((cell) => cell.trim()),
+    }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const headerRow = maxBy(filledRows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
+    rateHeader(cells),
+  );
+  const rows = filledRows.filter(
+    ({ rowNumber, cells }) => rowNumber > headerRow.rowNumber && !isEqual(cells, headerRow.cells),
+  );
+  if (rows.length === 0) throw new ImportError('This file has no rows below its column names.');
+  if (rows.length > MAX_ROW_COUNT) {
+    throw new ImportError(
+      `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
+    );
+  }
+
+  const columnCount = maxBy(rows, 'cells.length').cells.length;
+  if (columnCount > MAX_COLUMN_COUNT)
+    throw new ImportError(`This file has more than ${MAX_COLUMN_COUNT} columns.`);
+  const columnIndexes = range(columnCount).filter((index) =>
+    rows.some(({ cells }) => cells[index]),
+  );
+  return {
+    headers: columnIndexes.map((index) => headerRow.cells[index] || `Column ${index + 1}`),
+    rows: rows.map(({ rowNumber, cells }) => ({
+      rowNumber,
+      cells: columnIndexes.map((index) => cells[index] ?? ''),
+    })),
+  };
+}

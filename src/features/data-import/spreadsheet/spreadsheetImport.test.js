@@ -1,0 +1,155 @@
+import { readFileSync } from 'node:fs';
+
+import pickBy from 'lodash/pickBy';
+
+import { splitFullName } from './surgeonMatching';
+import { createOfflineStore, importFile, readFileContent } from '../../../../tests/support/imports';
+import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
+import { buildDeleteChanges } from '../../../domain/deletion';
+import { selectSortedProcedures, selectSortedSurgeons } from '../../../domain/selectors';
+
+const CARD_CSV =
+  'Surgeon,Procedure,CPT,Sutures,Dressing\nSofía Álvarez,Knee,27447,"2-0 Vicryl\nStaples",Aquacel';
+const EXPECTED_CARDS = [
+  {
+    title: 'Knee',
+    code: '27447',
+    surgeons: ['Álvarez'],
+    sutures: '2-0 Vicryl\nStaples',
+    specialSteps: 'Dressing: Aquacel',
+  },
+];
+
+let store;
+
+beforeEach(() => {
+  store = createOfflineStore();
+});
+
+const importCsv = (text) => importFile(store, 'cards.csv', text);
+const listSurgeons = () => selectSortedSurgeons(store.getState().records.surgeons);
+const listProcedures = () => selectSortedProcedures(store.getState().records.procedures);
+
+function listCards() {
+  return listProcedures().map(({ title, code, sections, surgeonIds }) =>
+    pickBy({
+      title,
+      code,
+      surgeons: surgeonIds.map((id) => store.getRecord('surgeons', id).lastName),
+      ...sections,
+    }),
+  );
+}
+
+test.each([
+  ['a clean file', CARD_CSV],
+  ['semicolons', CARD_CSV.replaceAll(',', ';')],
+  ['tabs', CARD_CSV.replaceAll(',', '\t')],
+  ['a byte order mark and CRLF', `\uFEFF${CARD_CSV.replaceAll('\n', '\r\n')}`],
+  ['title and blank rows', `Surgeons\nMy cards, 2026\n\n${CARD_CSV.replaceAll(',', ';')}\n;;;\n`],
+  ['upper-case headers', CARD_CSV.replace(/^.*/, (header) => header.toUpperCase())],
+])('a row per card is imported from %s', async (_name, text) => {
+  await importCsv(text);
+
+  expect(listCards()).toEqual(EXPECTED_CARDS);
+});
+
+test('a workbook gives the same cards as its CSV', async () => {
+  await importFile(store, 'Cards.XLSX', readFileSync('tests/support/files/cards.xlsx'));
+
+  expect(listCards()).toEqual(EXPECTED_CARDS);
+});
+
+test('a row per surgeon keeps an unmatched column in the preferences', async () => {
+  await importCsv('Last name,First name,Gloves,Music\nOrtiz,Lena,6.5,Motown');
+
+  expect(listSurgeons()).toMatchObject([
+    { firstName: 'Lena', gloveSize: '6.5', generalPreferences: 'Music: Motown' },
+  ]);
+});
+
+test('rows per item are grouped into cards, however the surgeon is written', async () => {
+  await importCsv(
+    'Surgeon,Procedure,Suture,Quantity\n"Ortiz, Lena",Knee,0 PDS,2\nDr. Lena Ortiz,knee,Staples,\n,,3-0 nylon,1\nORTIZ,Hip,Silk,1',
+  );
+
+  expect(listSurgeons()).toHaveLength(1);
+  expect(listCards().map(({ sutures }) => sutures)).toEqual([
+    'Silk x1',
+    '0 PDS x2\nStaples\n3-0 nylon x1',
+  ]);
+});
+
+test('an item goes to the section of its category', async () => {
+  await importCsv('Procedure,Category,Item\nKnee,Meds,TXA\nKnee,Implants,Size 4');
+
+  expect(listCards()).toMatchObject([{ medications: 'TXA', specialSteps: 'Implants: Size 4' }]);
+});
+
+test('an existing surgeon is reused', async () => {
+  store.commitChanges(
+    buildCreateChanges('surgeons', 'existing', { firstName: 'Sofia', lastName: 'Alvarez' }),
+  );
+
+  await importCsv(CARD_CSV);
+
+  expect(listProcedures()).toMatchObject([{ surgeonIds: ['existing'] }]);
+});
+
+test('a second import duplicates nothing and keeps a newer edit', async () => {
+  await importCsv(CARD_CSV);
+  store.commitChanges(
+    buildUpdateChanges('procedures', listProcedures()[0], { title: 'TKA', 'sections.sutures': '' }),
+  );
+
+  await importCsv(CARD_CSV);
+
+  expect(listProcedures()).toMatchObject([{ title: 'TKA', sections: { sutures: '' } }]);
+});
+
+test('a card that was imported and deleted can be imported again', async () => {
+  await importCsv(CARD_CSV);
+  store.commitChanges(buildDeleteChanges('procedures', listProcedures()[0]));
+
+  await importCsv(CARD_CSV);
+
+  expect(listCards()).toEqual(EXPECTED_CARDS);
+});
+
+test('bad rows are listed with their number and reason, and the others are imported', async () => {
+  const { problems } = await importCsv(
+    'Surgeon,Procedure,Code\nKim,Hip,\n\nAmy Kim,Knee,\nBo Kim,,\nAmy Kim,Toe,27447-AS',
+  );
+
+  expect(problems).toMatchObject([
+    { title: 'Row 2', reason: 'More than one surgeon is named Kim. Add the first name.' },
+    { title: 'Row 6', reason: 'Leave out the modifier and enter just 27447.' },
+  ]);
+  expect(listCards()).toMatchObject([{ title: 'Knee' }]);
+});
+
+test.each([
+  ['Dr. Lena Ortiz, MD', 'Lena', 'Ortiz'],
+  ['Maria de la Cruz', 'Maria', 'de la Cruz'],
+  ['Minh Do', 'Minh', 'Do'],
+  ['Al Smith, Jr.', 'Al', 'Smith Jr.'],
+  ['Dr Ortiz', '', 'Ortiz'],
+])('"%s" is split into "%s" and "%s"', (fullName, firstName, lastName) => {
+  expect(splitFullName(fullName)).toEqual({ firstName, lastName });
+});
+
+test.each([
+  [
+    'an unclosed quote',
+    'a.csv',
+    'Surgeon,Notes\nOrtiz,"cold\nChen,warm',
+    'Row 2 has a quotation mark',
+  ],
+  ['an empty file', 'a.csv', '', 'no rows'],
+  ['20,001 rows', 'a.csv', `Surgeon\n${'Ortiz\n'.repeat(20_001)}`, 'more than 20,000 rows'],
+  ['more than 10 MB', 'a.csv', Buffer.alloc(10 * 1024 * 1024 + 1), 'over 10 MB'],
+  ['a damaged workbook', 'a.xlsx', 'text', 'damaged'],
+  ['another file type', 'a.pdf', 'text', 'Choose a CSV or Excel'],
+])('refuses %s', async (_name, fileName, content, expectedMessage) => {
+  await expect(readFileContent(fileName, content)).rejects.toThrow(expectedMessage);
+});
