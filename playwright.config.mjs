@@ -4,7 +4,11 @@ import { PORTAL_URL } from './tests/support/backend.mjs';
 import { findChromium } from './tests/support/portal/findChromium.mjs';
 
 export default defineConfig({
-  testDir: 'tests/portal',
+  projects: [
+    { name: 'portal', testDir: 'tests/portal' },
+    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 900_000 },
+  ],
   outputDir: '.cache/playwright',
   fullyParallel: true,
   workers: 2,

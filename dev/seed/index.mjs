@@ -11,7 +11,7 @@ import { checkPayability } from '../../functions/src/payability/index.js';
 
 export const DEMO_EMAIL = 'jordan@example.com';
 
-async function addPayability(dependencies, procedure) {
+export async function addPayability(dependencies, procedure) {
   if (!procedure.code) return procedure;
   const result = await checkPayability(dependencies, { input: { code: procedure.code } });
   return {

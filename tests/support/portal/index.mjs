@@ -1,13 +1,22 @@
-import { expect } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import { getAdminClient } from '../../../dev/seed/adminClient.mjs';
 import { hashKey } from '../../../functions/src/hashKey.js';
 import { createAccount } from '../accounts.mjs';
 import { readSignInCode } from '../inbox.mjs';
 
-export { expect, test } from '@playwright/test';
+export { expect } from '@playwright/test';
 export { createAccount, createEmail } from '../accounts.mjs';
 export * from '../fixtures.mjs';
+
+export const test = baseTest.extend({
+  /** A phone-sized page in a second browser profile. */
+  async phonePage({ browser }, provideFixture) {
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    await provideFixture(page);
+    await page.close();
+  },
+});
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -38,6 +47,12 @@ export async function signInWithCode(page, email) {
   await codeField.waitFor();
   await codeField.fill(await readSignInCode(email));
   await expect(codeField).toBeHidden();
+}
+
+export async function signOut(page) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Yes, sign out').click();
 }
 
 /** Replaces each `:name` in `path` with the stored id of the fixture `name`. */

@@ -20,6 +20,7 @@ export function PhotoThumbnail({ photo, style }) {
     <View style={style}>
       <Touchable
         aria-label={`Photo. ${describePhoto(photo)}`}
+        aria-busy={status === 'loading'}
         onPress={() => openRecord('photos', photo.id)}
         style={styles.frame}
       >

@@ -1,0 +1,38 @@
+import { test } from '../support/portal/index.mjs';
+import { TOURS } from '../support/portal/tour.mjs';
+
+const LAYOUTS = [
+  [320, 640, 'light'],
+  [320, 640, 'dark'],
+  [390, 844, 'light'],
+  [390, 844, 'dark'],
+  [1440, 900, 'light'],
+];
+
+/** Runs in the page. Photos show a placeholder icon, and no image, while they load. */
+function arePhotosLoaded() {
+  return (
+    !document.querySelector('[aria-busy="true"]') &&
+    [...document.images].every((image) => image.complete)
+  );
+}
+
+for (const [width, height, colorScheme] of LAYOUTS) {
+  test.describe(`${width} wide, ${colorScheme}`, () => {
+    test.use({ viewport: { width, height }, colorScheme });
+
+    for (const [tourName, runTour] of Object.entries(TOURS)) {
+      test(`captures ${tourName}`, async ({ page }) => {
+        test.slow();
+
+        await runTour(page, async (screenName) => {
+          await page.mouse.move(0, 0);
+          await page.waitForFunction(arePhotosLoaded);
+          await page.screenshot({
+            path: `.cache/screenshots/${width}-${colorScheme}/${screenName}.png`,
+          });
+        });
+      });
+    }
+  });
+}

@@ -1,0 +1,148 @@
+import { createAccount, getButton, resolvePath, signInWithCode } from './index.mjs';
+import { createTourAccount } from './tourData.mjs';
+
+const CSV_TEXT =
+  'Surgeon,Procedure,Suture,Quantity\nLena Ortiz,Ankle ORIF,2-0 Vicryl,2\nAda Byrne,Bunionectomy,3-0 nylon,1\nKim,,0 PDS,1';
+
+const clickOn =
+  (name, role = 'button') =>
+  (page) =>
+    page.getByRole(role, { name }).first().click();
+const fillIn = (name, text) => (page) => page.getByLabel(name, { exact: true }).fill(text);
+const setOffline = (isOffline) => (page) => page.context().setOffline(isOffline);
+
+const chooseCsv = (text) => async (page) => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickOn('Choose a spreadsheet')(page),
+  ]);
+  await fileChooser.setFiles({
+    name: 'cards.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text, 'latin1'),
+  });
+};
+
+// A stop is [name, path to load or null to stay, text that shows it is ready, ...actions].
+const EMPTY_ACCOUNT_STOPS = [
+  ['surgeons-empty', null, 'Start with a surgeon'],
+  ['procedures-empty', '/procedures', 'Write your first card'],
+  ['schedule-empty', '/schedule', 'Plan your cases'],
+  ['journal-empty', '/journal', 'Keep what you learn'],
+  ['card-not-found', '/procedures/missing', 'We can’t find this card'],
+  ['organization-none', '/organization', 'not in an organization'],
+  ['passkeys', '/settings/passkeys', 'No passkeys yet'],
+];
+
+const CARD_STOPS = [
+  ['surgeons', null, 'Next case', clickOn('No thanks')],
+  ['surgeon', '/surgeons/:ortiz', 'Link procedure'],
+  ['surgeon-link-menu', null, 'Existing card', clickOn('Link procedure')],
+  ['surgeon-deleted', '/surgeons/:weiss', 'was deleted'],
+  ['procedures', '/procedures', 'Carotid'],
+  ['procedures-filter', null, 'Dr. Wei Chen', clickOn('Filter by surgeon')],
+  ['procedures-no-match', null, 'No cards match', clickOn('Dr. Mara Costa')],
+  ['card', '/procedures/:total-knee', 'Back table'],
+  ['card-menu', null, 'Clone', clickOn('More actions')],
+  ['card-edit', null, 'Edit procedure', clickOn('Edit title and code')],
+  ['card-long-title', '/procedures/:long', 'On its way'],
+  ['add-photo', null, 'Gallery', clickOn('Add photo')],
+  ['card-shared', '/procedures/:lap-chole', 'Compare them'],
+  ['conflict', null, 'Keep both', clickOn('Compare them')],
+  ['history', '/history/procedures/:total-knee', 'Staples'],
+  [
+    'checklist',
+    '/procedures/:total-knee/setup',
+    '2 of 2',
+    clickOn('Supine', 'checkbox'),
+    clickOn('Thigh', 'checkbox'),
+  ],
+  ['photo', '/photos/:total-knee-photo-0', 'Caption'],
+  ['payability', '/procedures/:knee-scope/payability', 'Only with documentation'],
+  ['share', '/share?surgeonId=:ortiz', 'Knee washout'],
+  ['share-preview', null, 'Gloves: 7', clickOn('Preview')],
+  [
+    'surgeon-form-error',
+    '/surgeons/edit/:ortiz',
+    '7 to 15 digits',
+    fillIn('Phone', '12'),
+    clickOn('Save'),
+  ],
+];
+
+const OTHER_STOPS = [
+  ['schedule', '/schedule', 'Total hip'],
+  ['schedule-month', null, 'Go to a day', clickOn('Choose a day')],
+  ['appointment', '/schedule/:case-1', 'First spine day'],
+  ['appointment-form', null, 'Duration in minutes', clickOn(/^Edit$/)],
+  ['journal', '/journal', 'Vascular call tips'],
+  ['note', '/journal/:spine-day', 'Dr. Bergström'],
+  ['search', '/search', 'Find anything'],
+  ['search-results', null, '3 results', fillIn('Search everything', 'kerr')],
+  ['search-no-match', null, 'Did you mean', fillIn('Search everything', 'kerison')],
+  ['settings', '/settings', 'Mercy General'],
+  ['account', null, 'Display name', clickOn('Jordan Reyes')],
+  ['organization', '/organization', 'Open invitations'],
+  ['export', '/settings/export', 'Text only'],
+  ['recently-deleted', '/settings/recently-deleted', 'Dr. Weiss'],
+  ['delete-account', '/settings/delete-account', 'can’t be undone'],
+  ['import-error', '/import', 'UTF-8', chooseCsv('Surgeon\nÁlvarez')],
+  ['import-preview', null, 'Row 4', chooseCsv(CSV_TEXT)],
+  ['paste', '/import/notes', 'Notes for one procedure'],
+  [
+    'paste-preview',
+    null,
+    'glove size',
+    fillIn('Notes for one procedure', 'Ortiz ankle\nGloves 7\nPosition: supine'),
+    clickOn('Preview'),
+  ],
+  [
+    'offline-edit',
+    '/surgeons/:chen',
+    'Pending sync',
+    setOffline(true),
+    fillIn('General preferences', 'Quiet room.'),
+  ],
+];
+
+async function visitStops(page, account, stops, onStop) {
+  for (const [name, path, readyText, ...actions] of stops) {
+    if (path) await page.goto(resolvePath(account, path));
+    for (const runAction of actions) await runAction(page);
+    await page.getByText(readyText).filter({ visible: true }).first().waitFor();
+    await onStop(name);
+  }
+}
+
+function createDataTour(stops) {
+  return async (page, onStop) => {
+    const account = await createTourAccount();
+    await page.goto('/');
+    await signInWithCode(page, account.email);
+    await visitStops(page, account, stops, onStop);
+  };
+}
+
+/** Together the tours show every screen and state. Each calls `onStop(name)` on each of its own. */
+export const TOURS = {
+  async 'a new account'(page, onStop) {
+    const account = await createAccount();
+    const signInStops = [
+      ['sign-in', '/', 'E-mail me a code'],
+      [
+        'sign-in-code',
+        null,
+        'isn’t right',
+        fillIn('E-mail address', account.email),
+        clickOn('E-mail me a code'),
+        fillIn('6-digit code', '000000'),
+      ],
+    ];
+    await visitStops(page, account, signInStops, onStop);
+    await getButton(page, 'Change address').click();
+    await signInWithCode(page, account.email);
+    await visitStops(page, account, EMPTY_ACCOUNT_STOPS, onStop);
+  },
+  'surgeons and cards': createDataTour(CARD_STOPS),
+  'the other tabs and settings': createDataTour(OTHER_STOPS),
+};
