@@ -3,7 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const globals = require('globals');
 
-const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'lodash', 'zod'].map((name) => ({
+// Zod 4's entry points include every locale, 85 KB gzipped, so the app imports "zod/v3".
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'lodash', 'zod', 'zod/mini'].map((name) => ({
   name,
   message: 'Import a subpath: Metro bundles the whole package.',
 }));

@@ -1,6 +1,6 @@
-import { ErrorBoundary } from '@sentry/react-native';
+import { ErrorBoundary } from '../services/sentrySdk';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from '../shared/layout/keyboard';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './AppearanceProvider';

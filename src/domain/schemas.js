@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { COLLECTIONS } from './collections.js';
 import { MAX_EMAIL_LENGTH } from './limits.js';
@@ -6,17 +6,18 @@ import { parsePhone } from './phone.js';
 import { getLengthError } from './text.js';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
-const CODE_PATTERN = /^[A-Z0-9]{5}$/;
+export const CODE_PATTERN = /^[A-Z0-9]{5}$/;
 const CODE_WITH_MODIFIER_PATTERN = /^[A-Z0-9]{5}(?:(?:[\s,.\-–]+[A-Z0-9]{2})+|[A-Z]{2})$/;
-
-function isEmailAddress(text) {
-  return text.length <= MAX_EMAIL_LENGTH && z.email().safeParse(text).success;
-}
 
 /** Returns a schema that trims a string and limits it to `maxLength`. */
 export function createTextSchema(maxLength) {
-  const formatError = (issue) => getLengthError(issue.input, maxLength);
-  return z.string().check(z.trim(), z.maxLength(maxLength, { error: formatError, abort: true }));
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => text.length <= maxLength,
+      (text) => ({ message: getLengthError(text, maxLength) }),
+    );
 }
 
 /** Returns the schema of one of the `textFields` of `collection`. */
@@ -26,44 +27,47 @@ export function createFieldSchema(collection, field) {
 
 export const emailSchema = z
   .string()
-  .check(z.trim(), z.toLowerCase(), z.refine(isEmailAddress, EMAIL_MESSAGE));
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
+  .email(EMAIL_MESSAGE);
 
 export const surgeonSchema = z.object({
   firstName: createFieldSchema('surgeons', 'firstName'),
-  lastName: createFieldSchema('surgeons', 'lastName').check(z.minLength(1, 'Enter a last name.')),
+  lastName: createFieldSchema('surgeons', 'lastName').refine(Boolean, 'Enter a last name.'),
   specialty: createFieldSchema('surgeons', 'specialty'),
   hospital: createFieldSchema('surgeons', 'hospital'),
-  phone: createFieldSchema('surgeons', 'phone').check(
-    z.refine(
-      (phone) => phone === '' || parsePhone(phone) !== null,
-      'Enter a phone number with 7 to 15 digits.',
-    ),
+  phone: createFieldSchema('surgeons', 'phone').refine(
+    (phone) => phone === '' || parsePhone(phone) !== null,
+    'Enter a phone number with 7 to 15 digits.',
   ),
-  email: createFieldSchema('surgeons', 'email').check(
-    z.refine((email) => email === '' || isEmailAddress(email), EMAIL_MESSAGE),
+  email: createFieldSchema('surgeons', 'email').refine(
+    (email) => email === '' || emailSchema.safeParse(email).success,
+    EMAIL_MESSAGE,
   ),
   gloveSize: createFieldSchema('surgeons', 'gloveSize'),
   generalPreferences: createFieldSchema('surgeons', 'generalPreferences'),
 });
 
-function formatCodeError({ input }) {
-  return CODE_WITH_MODIFIER_PATTERN.test(input)
-    ? `Leave out the modifier and enter just ${input.slice(0, 5)}.`
+function formatCodeError(code) {
+  return CODE_WITH_MODIFIER_PATTERN.test(code)
+    ? `Leave out the modifier and enter just ${code.slice(0, 5)}.`
     : 'Enter a code of 5 letters or digits, like 27447.';
 }
 
 /** Parses a typed procedure code to its upper-case form, or to null when it is blank. */
-export const procedureCodeSchema = z.pipe(
-  z.string().check(
-    z.trim(),
-    z.toUpperCase(),
-    z.refine((code) => code === '' || CODE_PATTERN.test(code), { error: formatCodeError }),
-  ),
-  z.transform((code) => code || null),
-);
+export const procedureCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    (code) => code === '' || CODE_PATTERN.test(code),
+    (code) => ({ message: formatCodeError(code) }),
+  )
+  .transform((code) => code || null);
 
 export const procedureSchema = z.object({
-  title: createFieldSchema('procedures', 'title').check(z.minLength(1, 'Enter a title.')),
+  title: createFieldSchema('procedures', 'title').refine(Boolean, 'Enter a title.'),
   code: procedureCodeSchema,
   surgeonIds: z.array(z.string()),
 });

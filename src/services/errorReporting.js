@@ -1,6 +1,5 @@
-import * as Sentry from '@sentry/react-native';
-
 import { redactEvent } from './redactEvent';
+import * as Sentry from './sentrySdk';
 
 /** Starts Sentry. Without a `dsn`, or with Sentry unreachable, the app runs unchanged. */
 export function initializeErrorReporting(dsn) {

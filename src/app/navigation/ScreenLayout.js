@@ -1,7 +1,9 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Modal, View } from 'react-native';
 
 import { getRouteDefinition } from './routes';
+import { IsDialogOpenContext } from '../../shared/dialogs/DialogProvider';
 import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
 import { ToastOutlet } from '../../shared/toasts/ToastOutlet';
@@ -16,6 +18,7 @@ export function ScreenLayout({ route, navigation, options, children }) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
+  const isCoveredByDialog = useContext(IsDialogOpenContext);
   const isNearTop = useNavigationState((state) =>
     state.routes.slice(-MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === route.key),
   );
@@ -35,6 +38,7 @@ export function ScreenLayout({ route, navigation, options, children }) {
         transparent
         visible={isFocused}
         aria-label={options.title}
+        aria-hidden={isCoveredByDialog}
         onRequestClose={navigation.goBack}
       >
         <View style={styles.overlay}>

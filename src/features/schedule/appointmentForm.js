@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfHour } from 'date-fns/startOfHour';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { combineDateAndTime, formatInputValue } from './dateTimeValues';
 import { MAX_DURATION_MINUTES } from '../../domain/limits';
@@ -20,23 +20,19 @@ function isExistingLocalTime(values) {
 
 export const appointmentFormSchema = z
   .object({
-    date: z.string().check(z.regex(/^2\d{3}-\d\d-\d\d$/, 'Choose a date.')),
-    time: z.string().check(z.regex(/^\d\d:\d\d$/, 'Choose a time.')),
-    durationMin: z
-      .string()
-      .check(z.trim(), z.refine(isValidDuration, 'Enter the minutes, from 1 to 1,440.')),
+    date: z.string().regex(/^2\d{3}-\d\d-\d\d$/, 'Choose a date.'),
+    time: z.string().regex(/^\d\d:\d\d$/, 'Choose a time.'),
+    durationMin: z.string().trim().refine(isValidDuration, 'Enter the minutes, from 1 to 1,440.'),
     surgeonId: z.nullable(z.string()),
     procedureId: z.nullable(z.string()),
     location: createFieldSchema('appointments', 'location'),
     reminderMin: z.nullable(z.number()),
     notes: createFieldSchema('appointments', 'notes'),
   })
-  .check(
-    z.refine(isExistingLocalTime, {
-      path: ['time'],
-      error: 'The clocks skip this time on that day.',
-    }),
-  );
+  .refine(isExistingLocalTime, {
+    path: ['time'],
+    message: 'The clocks skip this time on that day.',
+  });
 
 /** Suggests the usual first case of `date`, or the next full hour for today or no valid date. */
 export function suggestStartAt(date, now) {

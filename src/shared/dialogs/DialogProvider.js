@@ -5,6 +5,7 @@ import { Keyboard, Modal, Platform } from 'react-native';
 import { DialogFrame } from './DialogFrame';
 
 export const ShowDialogContext = createContext(null);
+export const IsDialogOpenContext = createContext(false);
 
 function Dialog({ request, onDismiss }) {
   const [closure, setClosure] = useState(null);
@@ -60,7 +61,7 @@ export function DialogProvider({ children }) {
 
   return (
     <ShowDialogContext value={showDialog}>
-      {children}
+      <IsDialogOpenContext value={Boolean(activeRequest)}>{children}</IsDialogOpenContext>
       {activeRequest && (
         <Dialog key={activeRequest.id} request={activeRequest} onDismiss={handleDismiss} />
       )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsKeyboardVisible } from './keyboard';
 
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
@@ -33,7 +33,7 @@ export function DetailScreen({
   const styles = useStyles();
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { syncBadge, banner } = useContext(ScreenChromeContext);
   usePageTitle(title);
 

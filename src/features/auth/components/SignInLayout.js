@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../shared/components/AppText';

@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { COLLECTIONS } from '../../../domain/collections';
 import {
@@ -11,18 +11,19 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../../domain/limits';
 import { MAX_PHOTO_EDGE_PIXELS, PHOTO_LABELS } from '../../../domain/photos';
+import { CODE_PATTERN } from '../../../domain/schemas';
 
 const MAX_REMINDER_MINUTES = 7 * 24 * 60;
 
-const createText = (maxLength) => z.string().check(z.maxLength(maxLength));
-const createInteger = (minimum, maximum) => z.int().check(z.gte(minimum), z.lte(maximum));
+const createText = (maxLength) => z.string().max(maxLength);
+const createInteger = (minimum, maximum) => z.number().int().min(minimum).max(maximum);
 
-const id = z.string().check(z.regex(/^[\w-]{1,200}$/));
+const id = z.string().regex(/^[\w-]{1,200}$/);
 const optionalId = z.nullable(id);
-const time = z.pipe(z.iso.datetime(), z.transform(Date.parse));
-const requiredName = createText(MAX_TITLE_LENGTH).check(z.minLength(1));
+const time = z.string().datetime().transform(Date.parse);
+const requiredName = createText(MAX_TITLE_LENGTH).min(1);
 const shortText = createText(MAX_SHORT_TEXT_LENGTH);
-const code = z.string().check(z.regex(/^[A-Z0-9]{5}$/));
+const code = z.string().regex(CODE_PATTERN);
 
 function createRecordSchema(collection, shape) {
   const topLevelTextFields = pickBy(
@@ -33,7 +34,7 @@ function createRecordSchema(collection, shape) {
     id,
     createdAt: time,
     deleted: z.boolean(),
-    fieldUpdatedAt: z.record(z.string(), z.string().check(z.regex(/^00\d{13}-\w{1,32}$/))),
+    fieldUpdatedAt: z.record(z.string(), z.string().regex(/^00\d{13}-\w{1,32}$/)),
     ...mapValues(topLevelTextFields, ({ maxLength }) => createText(maxLength)),
     ...shape,
   });
@@ -94,10 +95,8 @@ const RECORD_SCHEMAS = {
     reason: z.enum(['edit', 'conflict']),
     reviewedAt: z.nullable(time),
     expiresAt: time,
-  }).check(
-    z.refine(({ recordCollection, field }) =>
-      Object.keys(COLLECTIONS[recordCollection].textFields).includes(field),
-    ),
+  }).refine(({ recordCollection, field }) =>
+    Object.keys(COLLECTIONS[recordCollection].textFields).includes(field),
   ),
 };
 

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { buildCreateChanges } from '../../../domain/changes';
 import { COLLECTIONS } from '../../../domain/collections';

@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useIsKeyboardVisible } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
@@ -30,7 +30,7 @@ function NoteEditor({ noteId, note, initialLinks }) {
   const store = useLocalStore();
   const dialog = useDialog();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const actions = [useHistoryAction('journalNotes', noteId), useDeleteNoteAction(noteId)];
   const menuAction = {
     label: 'More actions',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoLabelControl } from './PhotoLabelControl';

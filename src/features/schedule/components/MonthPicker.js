@@ -4,16 +4,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { DialogBody } from '../../../shared/dialogs/DialogBody';
-import { spacing, useTheme } from '../../../shared/theme';
-import { getDayStart } from '../agenda';
-import { formatInputValue, parseInputValue } from '../dateTimeValues';
+import { spacing } from '../../../shared/theme';
 import { DayButton } from './DayButton';
+import { MonthGrid } from './MonthGrid';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
@@ -37,11 +35,7 @@ function WeekdayHeader() {
 
 /** `dayProps` are those of DayButton. */
 export function MonthPicker(dayProps) {
-  const { colors } = useTheme();
   const [month, setMonth] = useState(dayProps.selectedDay);
-  const renderDay = ({ date }) => (
-    <DayButton day={getDayStart(parseInputValue('date', date.dateString))} {...dayProps} />
-  );
 
   return (
     <DialogBody>
@@ -61,14 +55,13 @@ export function MonthPicker(dayProps) {
             onPress={() => setMonth(addMonths(month, 1))}
           />
         </View>
-        <Calendar
-          initialDate={formatInputValue('date', month)}
-          hideExtraDays
-          customHeader={WeekdayHeader}
-          dayComponent={renderDay}
-          theme={{ calendarBackground: colors.surface, weekVerticalMargin: 1 }}
-          style={styles.calendar}
-        />
+        <View style={styles.calendar}>
+          <MonthGrid
+            month={month}
+            Header={WeekdayHeader}
+            renderDay={(day) => <DayButton day={day} {...dayProps} />}
+          />
+        </View>
       </Card>
     </DialogBody>
   );
@@ -79,5 +72,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   centered: { flex: 1, textAlign: 'center' },
   // Tall enough for six weeks, so the arrows stay under the finger from month to month.
-  calendar: { minHeight: 312 },
+  calendar: { minHeight: 296 },
 });

@@ -1,5 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { createTextSchema } from '../../../domain/schemas';

@@ -1,0 +1,1 @@
+export { captureException, ErrorBoundary, init } from '@sentry/react-native';

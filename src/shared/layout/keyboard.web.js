@@ -1,0 +1,11 @@
+// A browser keeps the focused input above an on-screen keyboard by itself.
+export { Fragment as KeyboardProvider } from 'react';
+export {
+  View as KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from 'react-native';
+
+export function useIsKeyboardVisible() {
+  return false;
+}
