@@ -37,6 +37,8 @@ module.exports = {
     './plugins/withAsyncStorageCapacity',
     './plugins/withoutPushEntitlement',
     '@sentry/react-native',
+    // iOS 27 refuses to launch an app that lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-mail-composer',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [

@@ -4,10 +4,12 @@ const jestPlugin = require('eslint-plugin-jest');
 const globals = require('globals');
 
 // Zod 4's entry points include every locale, 85 KB gzipped, so the app imports "zod/v3".
-const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'lodash', 'zod', 'zod/mini'].map((name) => ({
-  name,
-  message: 'Import a subpath: Metro bundles the whole package.',
-}));
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'lodash', 'zod', 'zod/mini'].map(
+  (name) => ({
+    name,
+    message: 'Import a subpath: Metro bundles the whole package.',
+  }),
+);
 const FIREBASE_IMPORTS = { regex: '^firebase/', message: 'Only src/services imports Firebase.' };
 
 function forbidImports(target, sources) {
@@ -27,6 +29,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      curly: ['error', 'multi-line'],
       'max-lines': ['error', 250],
       'no-empty': 'error',
       'no-nested-ternary': 'error',

@@ -12,14 +12,16 @@ function printProgress(fraction) {
 }
 
 await runOperatorCommand({ 'dry-run': { type: 'boolean' } }, async ({ values, positionals }) => {
-  if (positionals.length !== 1)
+  if (positionals.length !== 1) {
     throw new OperatorError(
       'Usage: npm run import:codes -- <PPRRVU file> [--dry-run] [--project <id>]',
     );
+  }
   const [filePath] = positionals;
   const { size } = await stat(filePath);
-  if (size > MAX_FILE_BYTE_COUNT)
+  if (size > MAX_FILE_BYTE_COUNT) {
     throw new OperatorError(`The file must be at most 50 MB, but has ${size} bytes.`);
+  }
 
   const schedule = parseFeeSchedule(await readFile(filePath, 'utf8'), Date.now());
   const payableCount = schedule.entries.filter((entry) => entry.payable).length;

@@ -1,12 +1,12 @@
-import { ErrorBoundary } from '../services/sentrySdk';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from '../shared/layout/keyboard';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorScreen } from './ErrorScreen';
 import { SessionRouter } from './SessionRouter';
 import { ServicesContext } from '../services/hooks';
+import { ErrorBoundary } from '../services/sentrySdk';
+import { KeyboardProvider } from '../shared/layout/keyboard';
 
 export function App({ services }) {
   return (

@@ -28,8 +28,9 @@ export function SessionRouter() {
     if (isStarted) hideSplashScreen();
   }, [isStarted]);
 
-  if (loadError)
+  if (loadError) {
     return <ErrorScreen onRetry={() => sessionManager.stop().then(sessionManager.start)} />;
+  }
   if (!isStarted) return null;
   if (!session) return <SignInScreen />;
 

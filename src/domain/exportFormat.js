@@ -27,12 +27,13 @@ function exportRecord(record) {
 }
 
 /** Builds the export of the store's `records`. `account` is `{ id, email, displayName }`. */
-export function buildExport({ account, records, now }) {
+export function buildExport({ account, records, drafts, now }) {
   return {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
     exportedAt: new Date(now).toISOString(),
     account,
     records: mapValues(records, (collection) => [...collection.values()].map(exportRecord)),
+    drafts,
   };
 }

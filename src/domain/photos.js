@@ -7,6 +7,14 @@ import { selectActiveRecords } from './selectors.js';
 
 export const PHOTO_LABELS = { backTable: 'Back table', mayoStand: 'Mayo stand' };
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
+export const COPIED_PHOTO_FIELDS = [
+  'procedureId',
+  'label',
+  'caption',
+  'width',
+  'height',
+  'createdAt',
+];
 
 const selectPhotosByProcedureId = memoizeByIdentity(
   (photos) =>
@@ -17,6 +25,15 @@ const selectPhotosByProcedureId = memoizeByIdentity(
 
 export function selectProcedurePhotos(photos, procedureId) {
   return selectPhotosByProcedureId(photos).get(procedureId) ?? [];
+}
+
+const selectPendingPhotos = memoizeByIdentity((photos) =>
+  selectActiveRecords(photos).filter(({ uploadState }) => uploadState !== 'done'),
+);
+
+/** Counts the photos whose only file is among this device's `localIds`. */
+export function countUnsentPhotos(photos, localIds) {
+  return selectPendingPhotos(photos).filter(({ id }) => localIds.has(id)).length;
 }
 
 /** Splits `images` into those that fit beside `photoCount` existing photos and a count of the rest. */

@@ -23,25 +23,21 @@ export function buildRevisionChanges(
   });
 }
 
-/** Like buildUpdateChanges, and keeps each text that it replaces as a revision. */
+/** Builds a revision for each text of `record` that `changes` replace. */
+export function buildReplacedTextRevisions(record, changes) {
+  return changes.flatMap((change) => {
+    const text = getFieldValue(record, change.field);
+    if (!text || !(change.field in COLLECTIONS[change.collection].textFields)) return [];
+    return buildRevisionChanges(
+      { ...change, text, textUpdatedAt: change.baseUpdatedAt, reason: 'edit' },
+      Date.now(),
+    );
+  });
+}
+
 export function buildUpdateChangesWithHistory(collection, record, values) {
   const changes = buildUpdateChanges(collection, record, values);
-  const revisionChanges = changes
-    .filter(
-      ({ field }) => field in COLLECTIONS[collection].textFields && getFieldValue(record, field),
-    )
-    .flatMap((change) =>
-      buildRevisionChanges(
-        {
-          ...change,
-          text: getFieldValue(record, change.field),
-          textUpdatedAt: change.baseUpdatedAt,
-          reason: 'edit',
-        },
-        Date.now(),
-      ),
-    );
-  return [...changes, ...revisionChanges];
+  return [...changes, ...buildReplacedTextRevisions(record, changes)];
 }
 
 /** The server hard-deletes such revisions, which sync does not report, so each client does too. */

@@ -18,8 +18,9 @@ export function useCachedFunction(name) {
   const refreshReply = useCallback(() => {
     function storeReply(newReply) {
       setError(null);
-      if (!isEqual(newReply, store.getState().deviceValues[cacheName]))
+      if (!isEqual(newReply, store.getState().deviceValues[cacheName])) {
         store.setDeviceValue(cacheName, newReply);
+      }
     }
     return callFunction(name).then(storeReply, setError);
   }, [cacheName, callFunction, name, store]);

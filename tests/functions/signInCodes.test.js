@@ -31,8 +31,9 @@ async function signInAndGetUid() {
 
 async function submitWrongCodes(code, attemptCount) {
   const wrongCode = code === '000000' ? '111111' : '000000';
-  for (let index = 0; index < attemptCount; index += 1)
+  for (let index = 0; index < attemptCount; index += 1) {
     await collectOutcomes([verifyCode(wrongCode)]);
+  }
 }
 
 test('the first code creates a member account', async () => {

@@ -159,13 +159,37 @@ test('on a cellular network only the photos of upcoming cases are prefetched', a
   await waitFor(() => expect(listStoredFiles()).toEqual([expect.stringContaining('knee-photo-0')]));
 });
 
-test('the local file of a purged photo is removed', async () => {
-  const account = await launchSignedIn({ procedures: [KNEE_CARD], photos: buildPhotos(1) });
-  await waitFor(() => expect(listStoredFiles()).toHaveLength(1));
+describe('when the server purges the photo of a deleted card', () => {
+  let account;
+  const purgePhoto = () =>
+    account.updateRecord('photos', 'knee-photo-0', { deleted: true, purgedAt: Date.now() });
 
-  await account.updateRecord('photos', 'knee-photo-0', { deleted: true, purgedAt: Date.now() });
+  beforeEach(async () => {
+    account = await launchOnCard(buildPhotos(1));
+    await waitFor(() => listStoredFiles()[0].length);
+    await chooseMenuAction('Delete');
+    await pressButton('Delete card');
+    await screen.findByText('Card deleted');
+    await waitUntilSynced();
+  });
 
-  await waitFor(() => expect(listStoredFiles()).toEqual([]));
+  test('the local file is removed', async () => {
+    await purgePhoto();
+
+    await waitFor(() => expect(listStoredFiles()).toEqual([]));
+  });
+
+  test('a device that restored the card offline uploads its file again', async () => {
+    disconnectNetwork();
+    await pressButton('Undo');
+    await purgePhoto();
+
+    connectNetwork();
+
+    expect(await waitForUploads(account, 2)).toContainEqual(
+      expect.objectContaining({ deleted: false }),
+    );
+  });
 });
 
 test('the viewer saves the caption and the label', async () => {

@@ -18,8 +18,9 @@ async function createBucket() {
     .catch((cause) => {
       throw new Error(`MEDIA_BUCKET_URL ${settings.bucketUrl} is unreachable`, { cause });
     });
-  if (!ok && status !== BUCKET_EXISTS_STATUS)
+  if (!ok && status !== BUCKET_EXISTS_STATUS) {
     throw new Error(`Creating the bucket failed with status ${status}`);
+  }
 }
 
 describe('the S3 MediaStore', () => {

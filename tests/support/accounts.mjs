@@ -48,8 +48,9 @@ export async function createAccount(records = {}, email = createEmail()) {
     await writeRecords(firestore, uid, Object.fromEntries(entries));
     const uploadedPhotos =
       otherRecords.photos?.filter(({ uploadState }) => uploadState === 'done') ?? [];
-    for (const { id } of uploadedPhotos)
+    for (const { id } of uploadedPhotos) {
       await mediaStore.put(getPhotoKey({ ownerId: uid, id: getId(id) }), JPEG_BYTES, 'image/jpeg');
+    }
   }
 
   await addRecords(records);

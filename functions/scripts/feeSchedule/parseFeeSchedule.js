@@ -22,10 +22,11 @@ const MAX_DESCRIPTION_LENGTH = 200;
 /** Returns the non-blank rows as `{ rowNumber, cells }`. The cell after "HCPCS" gives the delimiter. */
 function parseRows(text) {
   const delimiter = text.match(/HCPCS"? *([,;\t|])/i)?.[1];
-  if (!delimiter)
+  if (!delimiter) {
     throw new OperatorError(
       'This is not a PPRRVU file in UTF-8 CSV format: it has no HCPCS column.',
     );
+  }
   return Papa.parse(text.replace(/\r\n?/g, '\n').replaceAll('\x1A', ''), { delimiter })
     .data.map((cells, rowIndex) => ({
       rowNumber: rowIndex + 1,
@@ -51,10 +52,11 @@ function parseRelease(titleRows) {
     .flatMap(({ cells }) => cells)
     .join(' ')
     .match(RELEASE_PATTERN);
-  if (!match)
+  if (!match) {
     throw new OperatorError(
       'The title row that names the year and quarter of the release is missing.',
     );
+  }
   const effectiveFrom = `${match[1]}-${RELEASE_MONTHS[match[2].toLowerCase()]}-01`;
   const release = new Date(effectiveFrom).toLocaleDateString('en-US', {
     month: 'long',
@@ -73,12 +75,14 @@ function parseCodeRow({ rowNumber, cells }, columnIndexes) {
   const code = /^\d+$/.test(values.code) ? values.code.padStart(5, '0') : values.code.toUpperCase();
   const status = values.status.toUpperCase();
 
-  if (!/^[A-Z0-9]{5}$/.test(code))
+  if (!/^[A-Z0-9]{5}$/.test(code)) {
     throw new OperatorError(`Row ${rowNumber} has the invalid code "${values.code}".`);
-  if (!isKnownStatus(status))
+  }
+  if (!isKnownStatus(status)) {
     throw new OperatorError(
       `Row ${rowNumber} (${code}) has the unknown status "${values.status}".`,
     );
+  }
   if (!Object.hasOwn(ASSISTANT_POLICIES, values.assistantIndicator)) {
     throw new OperatorError(
       `Row ${rowNumber} (${code}) has the unknown ASST SURG value "${values.assistantIndicator}".`,
@@ -99,16 +103,18 @@ export function parseFeeSchedule(text, now) {
     rows.findIndex(({ cells }) => cells.some((cell) => cell.toUpperCase() === 'HCPCS')) + 1;
   const headerRows = rows.slice(0, headerRowCount);
   const { release, effectiveFrom } = parseRelease(headerRows);
-  if (Date.parse(effectiveFrom) > now)
+  if (Date.parse(effectiveFrom) > now) {
     throw new OperatorError(`The ${release} release is not in effect until ${effectiveFrom}.`);
+  }
 
   const columnIndexes = findColumnIndexes(headerRows);
   const entriesByCode = new Map();
   for (const row of rows.slice(headerRowCount)) {
     const values = parseCodeRow(row, columnIndexes);
     // The row without a modifier describes the whole service. A few codes have no such row.
-    if (values.modifier === '' || !entriesByCode.has(values.code))
+    if (values.modifier === '' || !entriesByCode.has(values.code)) {
       entriesByCode.set(values.code, buildCodeEntry(values));
+    }
   }
 
   const entries = [...entriesByCode.values()];

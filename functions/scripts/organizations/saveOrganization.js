@@ -20,10 +20,11 @@ const optionsSchema = z.object({
 
 export function parseOrganizationOptions(values) {
   const { data, error } = optionsSchema.safeParse(values);
-  if (error)
+  if (error) {
     throw new OperatorError(
       error.issues.map(({ path, message }) => `--${path[0]}: ${message}`).join('\n'),
     );
+  }
   return data;
 }
 
@@ -41,17 +42,19 @@ export async function saveOrganization(firestore, { id, name, type, seats, admin
       firestore.collection('users').where('orgId', '==', id).where('role', '==', 'orgAdmin'),
     );
     const adminOrgId = adminProfile.get('orgId');
-    if (adminOrgId && adminOrgId !== id)
+    if (adminOrgId && adminOrgId !== id) {
       throw new OperatorError(`--admin: ${admin} belongs to the organization "${adminOrgId}".`);
+    }
 
     const organization = snapshot.data() ?? { memberIds: [], invitations: [] };
     const memberIds = [...new Set([...organization.memberIds, adminId])];
     const invitations = listOtherInvitations(organization, admin);
     const usedSeatCount = memberIds.length + invitations.length;
-    if (usedSeatCount > seats)
+    if (usedSeatCount > seats) {
       throw new OperatorError(
         `--seats must be at least the ${usedSeatCount} in use, received ${seats}.`,
       );
+    }
 
     transaction.set(reference, {
       id,

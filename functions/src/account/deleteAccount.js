@@ -35,8 +35,9 @@ async function deleteAuthUser(auth, uid) {
 async function eraseAccount({ firestore, auth, mediaStore }, { id: uid, email, orgId }) {
   const queryOwned = (collection) => firestore.collection(collection).where('ownerId', '==', uid);
 
-  for await (const photo of paginateQuery(queryOwned('photos')))
+  for await (const photo of paginateQuery(queryOwned('photos'))) {
     await mediaStore.delete(getPhotoKey(photo.data()));
+  }
   for (const collection of OWNED_COLLECTIONS) await deleteQueryResults(queryOwned(collection));
   for await (const organization of paginateQuery(queryInvitingOrganizations(firestore, email))) {
     await removeInvitation(organization.ref, email);
@@ -60,6 +61,7 @@ export async function finishAccountDeletions(dependencies, { now }) {
   const query = dependencies.firestore
     .collection('users')
     .where('deletionRequestedAt', '<=', Timestamp.fromMillis(now - FIRST_ATTEMPT_DURATION_MS));
-  for await (const profile of paginateQuery(query))
+  for await (const profile of paginateQuery(query)) {
     await eraseAccount(dependencies, profile.data());
+  }
 }

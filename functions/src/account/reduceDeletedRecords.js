@@ -50,7 +50,8 @@ export async function reduceDeletedRecords(dependencies, { now }) {
   await purgePhotos(dependencies, { now });
   for (const collection of Object.keys(ERASERS)) {
     const query = queryDeletedBefore(dependencies.firestore, collection, cutoffTime);
-    for await (const snapshot of paginateQuery(query))
+    for await (const snapshot of paginateQuery(query)) {
       await reduceRecord(dependencies.firestore, snapshot, cutoffTime);
+    }
   }
 }

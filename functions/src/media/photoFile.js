@@ -21,8 +21,9 @@ async function authenticateRequest({ auth, firestore }, request) {
 }
 
 async function receiveFile(dependencies, photo, { rawBody: bytes }) {
-  if (bytes?.length > MAX_PHOTO_BYTE_COUNT)
+  if (bytes?.length > MAX_PHOTO_BYTE_COUNT) {
     throw createRefusal('invalid-argument', 'photo-too-large');
+  }
   if (!bytes?.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw createRefusal('invalid-argument', 'not-a-jpeg');
   }

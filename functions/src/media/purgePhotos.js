@@ -28,13 +28,9 @@ function markPhotoPurged(firestore, photoReference, cutoffTime) {
       ownerId: photo.ownerId,
       id: photo.id,
     });
-    return {
-      deleted: true,
-      deletedAt: photo.deletedAt ?? procedure.deletedAt,
-      purgedAt: FieldValue.serverTimestamp(),
-      caption: '',
-      storageKey: '',
-    };
+    // Clients tell from a server-written `deleted` that the photo went with its card.
+    const deletion = photo.deleted ? {} : { deleted: true, deletedAt: procedure.deletedAt };
+    return { ...deletion, purgedAt: FieldValue.serverTimestamp(), storageKey: '' };
   });
 }
 
@@ -43,8 +39,9 @@ async function deleteQueuedFile(dependencies, fileDeletion) {
   const pendingClones = queryOwnPhotos(dependencies.firestore, photo.ownerId)
     .where('sourcePhotoId', '==', photo.id)
     .where('uploadState', '==', 'pending');
-  for await (const clone of paginateQuery(pendingClones))
+  for await (const clone of paginateQuery(pendingClones)) {
     await copySourceFile(dependencies, clone.data());
+  }
 
   await dependencies.mediaStore.delete(getPhotoKey(photo));
   await fileDeletion.ref.delete();
@@ -56,8 +53,9 @@ export async function purgePhotos(dependencies, { now }) {
   const cutoffTime = now - PURGE_DELAY_MS;
 
   async function markPhotos(query) {
-    for await (const photo of paginateQuery(query))
+    for await (const photo of paginateQuery(query)) {
       await markPhotoPurged(firestore, photo.ref, cutoffTime);
+    }
   }
 
   await markPhotos(queryDeletedBefore(firestore, 'photos', cutoffTime));

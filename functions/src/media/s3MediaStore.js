@@ -8,8 +8,9 @@ export function createS3MediaStore({ bucketUrl, region, accessKeyId, secretAcces
   const getObjectUrl = (key) => `${bucketUrl.replace(/\/$/, '')}/${key}`;
 
   function assertSuccess(response, method, key) {
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`S3 ${method} of ${key} failed with status ${response.status}`);
+    }
   }
 
   return {
@@ -29,7 +30,8 @@ export function createS3MediaStore({ bucketUrl, region, accessKeyId, secretAcces
     },
 
     async delete(key) {
-      assertSuccess(await client.fetch(getObjectUrl(key), { method: 'DELETE' }), 'DELETE', key);
+      const response = await client.fetch(getObjectUrl(key), { method: 'DELETE' });
+      if (response.status !== 404) assertSuccess(response, 'DELETE', key);
     },
 
     async signedUrl(key, ttlSeconds) {

@@ -97,10 +97,12 @@ export function acceptInvitation({ firestore }, { input: { orgId }, profile: { i
   return firestore.runTransaction(async (transaction) => {
     const [organizationSnapshot, profileSnapshot] = await transaction.getAll(...references);
     const organization = organizationSnapshot.data();
-    if (!organization || !hasOpenInvitation(organization, email))
+    if (!organization || !hasOpenInvitation(organization, email)) {
       throw createRefusal('not-found', 'invitation-not-found');
-    if (profileSnapshot.get('orgId'))
+    }
+    if (profileSnapshot.get('orgId')) {
       throw createRefusal('failed-precondition', 'already-in-an-organization');
+    }
 
     transaction.update(organizationSnapshot.ref, {
       ...buildInvitationFields(listOtherInvitations(organization, email)),

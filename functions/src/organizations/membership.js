@@ -30,14 +30,16 @@ export function releaseSeat(firestore, orgId, uid) {
 
 export function removeMember({ firestore }, { input, profile }) {
   const { id: orgId } = getAdministeredReference(firestore, profile);
-  if (input.memberId === profile.id)
+  if (input.memberId === profile.id) {
     throw createRefusal('failed-precondition', 'administrator-cannot-leave');
+  }
   return releaseSeat(firestore, orgId, input.memberId);
 }
 
 export function leaveOrganization({ firestore }, { profile }) {
-  if (profile.role === 'orgAdmin')
+  if (profile.role === 'orgAdmin') {
     throw createRefusal('failed-precondition', 'administrator-cannot-leave');
+  }
   return releaseSeat(firestore, profile.orgId, profile.id);
 }
 

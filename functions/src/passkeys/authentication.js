@@ -44,7 +44,8 @@ export async function finishPasskeySignIn(dependencies, { input }) {
   });
 
   const reply = await issueSignInToken(dependencies, ownerId);
-  if (input.email && input.email !== reply.email)
+  if (input.email && input.email !== reply.email) {
     throw createRefusal('permission-denied', 'passkey-other-address');
+  }
   return reply;
 }

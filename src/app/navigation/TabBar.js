@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { TABS } from './routes';
 import { AppText } from '../../shared/components/AppText';
 import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
+
+// VoiceOver has no trait for the "tab" role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
@@ -16,7 +19,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}

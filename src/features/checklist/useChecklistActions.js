@@ -28,8 +28,11 @@ export function useChecklistActions(procedure, { checklist, progress }) {
 
   async function resetChecks() {
     const message = 'Only this case’s checks are cleared. The card doesn’t change.';
-    if (await dialog.confirmAction({ title: 'Start over?', message, confirmLabel: 'Clear checks' }))
+    if (
+      await dialog.confirmAction({ title: 'Start over?', message, confirmLabel: 'Clear checks' })
+    ) {
       checklist.resetChecks();
+    }
   }
 
   function finishSetup() {

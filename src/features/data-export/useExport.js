@@ -1,18 +1,20 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 
-import { writeArchive } from './writeArchive';
+import { writeArchives } from './writeArchives';
 import { buildExport } from '../../domain/exportFormat';
 import { selectActiveRecords } from '../../domain/selectors';
 import { formatCount } from '../../domain/text';
 import { createOutgoingFile } from '../../services/device/files';
 import { useProfile, useSession } from '../../services/hooks';
+import { selectDrafts } from '../../services/store/stateSelectors';
 import { useDialog } from '../../shared/dialogs/useDialog';
 import { useTask } from '../records/useTask';
 
-function createExportFile(extension) {
+function createExportFile(extension, partNumber = 1) {
+  const part = partNumber > 1 ? ` part ${partNumber}` : '';
   return createOutgoingFile(
-    `Scrubfolio ${format(Date.now(), 'yyyy-MM-dd')}.${extension}`,
+    `Scrubfolio ${format(Date.now(), 'yyyy-MM-dd')}${part}.${extension}`,
     `application/${extension}`,
   );
 }
@@ -33,6 +35,7 @@ export function useExport() {
     const data = buildExport({
       account: exportedAccount,
       records: store.getState().records,
+      drafts: selectDrafts(store.getState()),
       now: Date.now(),
     });
     return new TextEncoder().encode(JSON.stringify(data, null, 2));
@@ -55,15 +58,21 @@ export function useExport() {
   }
 
   async function shareArchive() {
-    const file = createExportFile('zip');
-    const photos = selectActiveRecords(store.getState().records.photos);
-    const missingCount = await writeArchive(file, {
+    const { files, missingCount } = await writeArchives({
+      createFile: (partNumber) => createExportFile('zip', partNumber),
       jsonBytes: encodeExport(),
-      photos,
+      photos: selectActiveRecords(store.getState().records.photos),
       photoLibrary,
       onProgress: setProgress,
     });
-    if (missingCount === 0 || (await confirmMissingPhotos(missingCount))) await file.share();
+    if (missingCount > 0 && !(await confirmMissingPhotos(missingCount))) return;
+    if (files.length > 1) {
+      await dialog.showMessage({
+        title: `Your export has ${files.length} parts`,
+        message: 'Keep all of them. Each has some of your photos.',
+      });
+    }
+    for (const file of files) await file.share();
   }
 
   return {

@@ -27,10 +27,11 @@ const FILE_TYPES = new Map([
 export async function readImportFile({ name, size, loadBytes }) {
   const extension = name.split('.').at(-1).toLowerCase();
   const fileType = FILE_TYPES.get(extension);
-  if (!fileType)
+  if (!fileType) {
     throw new ImportError(
       'Choose a CSV or Excel (.xlsx) spreadsheet, or a JSON or ZIP export from Scrubfolio.',
     );
+  }
   if (size > fileType.maxMegabytes * MEGABYTE) {
     throw new ImportError(
       `This file is over ${fileType.maxMegabytes} MB, the limit for .${extension} files.`,

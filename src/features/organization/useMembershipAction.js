@@ -22,8 +22,9 @@ export function useMembershipAction(onFinished) {
 
   return ({ name, input, confirmation, successMessage }) =>
     runTask(async () => {
-      if (confirmation && !(await dialog.confirmAction({ ...confirmation, tone: 'danger' })))
+      if (confirmation && !(await dialog.confirmAction({ ...confirmation, tone: 'danger' }))) {
         return;
+      }
       await callFunction(name, input).finally(onFinished);
       showToast({ message: successMessage });
     });

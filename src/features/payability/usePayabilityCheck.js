@@ -51,8 +51,9 @@ export function usePayabilityCheck() {
     useRunningChecks.setState(({ checkKeys }) => ({ checkKeys: [...checkKeys, checkKey] }));
     const values = await requestValues(procedure.code);
     const currentProcedure = store.getRecord('procedures', procedureId);
-    if (currentProcedure.code === procedure.code)
+    if (currentProcedure.code === procedure.code) {
       store.commitChanges(buildUpdateChanges('procedures', currentProcedure, values));
+    }
     useRunningChecks.setState(({ checkKeys }) => ({ checkKeys: without(checkKeys, checkKey) }));
   };
 }

@@ -34,8 +34,9 @@ const REASONS = [
 ];
 
 export function describeResult({ state, status }) {
-  if (state === 'notFound')
+  if (state === 'notFound') {
     return 'This code isn’t in the table, so we can’t tell either way. It may be mistyped, new or retired.';
+  }
   return REASONS.find(([statuses]) => statuses.includes(status))?.[1];
 }
 

@@ -1,13 +1,13 @@
 import pick from 'lodash/pick';
 
 import { buildCreateChanges } from '../../domain/changes';
-import { selectProcedurePhotos } from '../../domain/photos';
+import { COPIED_PHOTO_FIELDS, selectProcedurePhotos } from '../../domain/photos';
 import { createRecordId } from '../../services/createRecordId';
 
 async function clonePhoto(photoLibrary, photo, procedureId) {
   const cloneId = createRecordId();
   const values = {
-    ...pick(photo, ['label', 'caption', 'width', 'height', 'createdAt']),
+    ...pick(photo, COPIED_PHOTO_FIELDS),
     procedureId,
   };
   if (photoLibrary.hasFile(photo.id)) {

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useEffectEvent } from 'react';
 
-import { addPhotos } from './addPhotos';
+import { addPhotos, PENDING_IMAGES_NAME } from './addPhotos';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import {
@@ -17,9 +17,6 @@ import { useDialog } from '../../shared/dialogs/useDialog';
 import { usePermissionDialog } from '../records/usePermissionDialog';
 import { useTask } from '../records/useTask';
 import { PhotoSourceChooser } from './components/PhotoSourceChooser';
-
-// Holds `{ procedureId, label }` while a picker is open, because Android may end the app behind it.
-const PICKER_TARGET_NAME = 'photoPickerTarget';
 
 function describeOmissions({ skippedCount, unreadableCount }) {
   const sentences = [
@@ -37,9 +34,8 @@ function useImageImport() {
   const { isRunning, runTask } = useTask('Couldn’t add the photo');
 
   async function importImages(target, getUris) {
-    session.store.setDeviceValue(PICKER_TARGET_NAME, target);
+    session.store.setDeviceValue(PENDING_IMAGES_NAME, { ...target, uris: [] });
     const uris = await getUris();
-    session.store.setDeviceValue(PICKER_TARGET_NAME, null);
     const message = describeOmissions(await addPhotos(session, target, uris));
     if (message) dialog.showMessage({ title: 'Not every photo was added', message });
   }
@@ -84,14 +80,19 @@ export function useAddPhotos(procedureId) {
   return { isAdding: isRunning, showSourceChooser };
 }
 
-/** Adds the photo that was taken just before Android ended the app. */
+/** Adds the images that were picked just before the app was ended. */
 export function usePickedImageRecovery() {
   const { store } = useSession();
   const { startImport } = useImageImport();
-  const recoverImages = useEffectEvent((target) => startImport(target, recoverPickedImages));
+  const recoverImages = useEffectEvent(({ uris, ...target }) =>
+    startImport({ ...target, isRecovery: true }, async () => [
+      ...uris,
+      ...(await recoverPickedImages()),
+    ]),
+  );
 
   useEffect(() => {
-    const target = store.getState().deviceValues[PICKER_TARGET_NAME];
+    const target = store.getState().deviceValues[PENDING_IMAGES_NAME];
     if (target) recoverImages(target);
   }, [store]);
 }

@@ -8,9 +8,10 @@ import { DRAFT_PREFIX } from '../../services/store/storageLayout';
 
 const AUTOSAVE_DELAY_MS = 800;
 const AUTOSAVE_MAX_DELAY_MS = 5_000;
+const IDLE_DELAY_MS = 60_000;
 
 /**
- * Edits one text field of a record. From focus to blur the editor holds the text itself, so an
+ * Edits one text field of a record. While the user types, the editor holds the text itself, so an
  * incoming change cannot replace it. Text over the limit is stored as a draft on the device.
  * `buildCreationChanges`, if given, creates the record on the first save.
  */
@@ -23,6 +24,8 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
     isFocused: false,
     isSaved: false,
   }));
+  let hasDraft = state.getState().edit !== null;
+  let idleTimer = null;
   const scheduleSave = debounce(saveText, AUTOSAVE_DELAY_MS, { maxWait: AUTOSAVE_MAX_DELAY_MS });
 
   function getOrStartEdit() {
@@ -56,6 +59,7 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
       // A draft is reachable only through its record.
       store.commitChanges(buildMissingRecordChanges());
       store.setDeviceValue(draftName, edit);
+      hasDraft = true;
       return;
     }
     if (edit.text !== edit.savedText) {
@@ -70,28 +74,45 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
       });
       store.flushWrites().then((isSaved) => state.setState({ isSaved }));
     }
-    store.setDeviceValue(draftName, null);
+    if (hasDraft) store.setDeviceValue(draftName, null);
+    hasDraft = false;
+  }
+
+  /** A caret left in the field must not keep another device's change off the screen. */
+  function followStore() {
+    const { edit } = state.getState();
+    if (!edit || hasDraft || idleTimer !== null) return;
+    const record = store.getRecord(collection, recordId);
+    if (record && getFieldValue(record, field) !== edit.text) state.setState({ edit: null });
+  }
+
+  function stopTyping() {
+    clearTimeout(idleTimer);
+    idleTimer = null;
+    saveText();
+    followStore();
   }
 
   return {
     state,
     maxLength,
     saveText,
+    followStore,
 
     handleFocus() {
-      state.setState({ edit: getOrStartEdit(), isFocused: true, isSaved: false });
+      state.setState({ isFocused: true, isSaved: false });
     },
 
     handleChangeText(text) {
       state.setState({ edit: { ...getOrStartEdit(), text }, isSaved: false });
       scheduleSave();
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(stopTyping, IDLE_DELAY_MS);
     },
 
     handleBlur() {
-      saveText();
-      const { edit } = state.getState();
-      const hasDraft = edit !== null && edit.text !== edit.savedText;
-      state.setState({ edit: hasDraft ? edit : null, isFocused: false });
+      stopTyping();
+      state.setState(({ edit }) => ({ edit: hasDraft ? edit : null, isFocused: false }));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createFieldEditor } from './fieldEditor';
@@ -22,6 +22,7 @@ export function useAutosavedField(target) {
     return record ? getFieldValue(record, target.field) : '';
   });
 
+  useEffect(() => editor.followStore(), [editor, storedText]);
   // React Native skips onBlur when an input unmounts or its screen is covered.
   useFocusEffect(useCallback(() => editor.handleBlur, [editor]));
   useBackgroundListener(editor.saveText);

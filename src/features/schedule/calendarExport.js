@@ -68,9 +68,9 @@ async function syncEvent(store, appointmentId, { deviceEventId }) {
     const event = buildEvent(appointment, records);
     if (isEqual(event, deviceValues[LAST_EVENT_PREFIX + appointmentId])) return;
     // An event that the user removed comes back only through an explicit export.
-    if (await updateCalendarEvent(deviceEventId, event))
+    if (await updateCalendarEvent(deviceEventId, event)) {
       storeExport(store, appointmentId, deviceEventId, event);
-    else store.setDeviceValue(getExportName(appointmentId), null);
+    } else store.setDeviceValue(getExportName(appointmentId), null);
   }
 }
 

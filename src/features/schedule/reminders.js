@@ -18,15 +18,14 @@ export function formatReminder(reminderMin) {
   return reminderMin === 0 ? 'At the start' : `${formatDuration(reminderMin)} before`;
 }
 
-/** Returns the notifications that should be scheduled at `now`. Each has its appointment's id. */
+/** Returns a notification for each case that has not ended. Each has its appointment's id. */
 export function buildReminderNotifications(records, now) {
   const reminders = selectUpcomingAppointments(records.appointments, now)
     .filter(({ reminderMin }) => reminderMin !== null)
     .map((appointment) => ({
       appointment,
       triggerAt: appointment.startAt - appointment.reminderMin * MINUTE_MS,
-    }))
-    .filter(({ triggerAt }) => triggerAt > now);
+    }));
 
   return sortBy(reminders, 'triggerAt')
     .slice(0, MAX_SCHEDULED_COUNT)

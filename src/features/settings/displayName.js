@@ -20,8 +20,9 @@ export function useDisplayNameSync() {
   useEffect(() => {
     async function sendDisplayName() {
       await updateDisplayName(unsentName);
-      if (store.getState().deviceValues[UNSENT_DISPLAY_NAME] === unsentName)
+      if (store.getState().deviceValues[UNSENT_DISPLAY_NAME] === unsentName) {
         store.setDeviceValue(UNSENT_DISPLAY_NAME, null);
+      }
     }
     if (isConnected && unsentName !== undefined) sendDisplayName().catch(reportError);
   }, [isConnected, store, unsentName, updateDisplayName]);

@@ -1,4 +1,4 @@
-import { selectActiveRecords } from '../../domain/selectors';
+import { countUnsentPhotos } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
 import { useServices, useSession } from '../../services/hooks';
 import { selectDraftCount } from '../../services/store/stateSelectors';
@@ -19,13 +19,10 @@ export function useSignOut() {
 
   return async function confirmSignOut() {
     const state = store.getState();
-    const unsentPhotos = selectActiveRecords(state.records.photos).filter(
-      (photo) => photo.uploadState !== 'done' && photoLibrary.hasFile(photo.id),
-    );
     const unsyncedData = describeUnsyncedData({
       change: state.mutations.length,
       'unsaved draft': selectDraftCount(state),
-      photo: unsentPhotos.length,
+      photo: countUnsentPhotos(state.records.photos, photoLibrary.state.getState().localIds),
     });
     const isConfirmed = await dialog.confirmAction({
       title: 'Sign out?',

@@ -25,11 +25,12 @@ export function usePrintActions(procedure, surgeons) {
       includesPreferences: true,
     };
     const localPhotos = await prepareFiles(content);
-    if (localPhotos)
+    if (localPhotos) {
       await outputHtml(
         await renderPrintPage(session, content, localPhotos),
         buildFileName([procedure.title], 'pdf'),
       );
+    }
   }
 
   const printAction = {

@@ -55,8 +55,9 @@ export function useSendShare(content) {
     const photos = await prepareFiles(content);
     if (!photos) return;
     const attachmentUris = [];
-    for (const [photoIndex, photo] of photos.entries())
+    for (const [photoIndex, photo] of photos.entries()) {
       attachmentUris.push((await exportPhoto(session, photo, photoIndex)).uri);
+    }
 
     const outcome = await composeEmail({ subject, body: formatShareText(content), attachmentUris });
     if (outcome === 'unavailable') {

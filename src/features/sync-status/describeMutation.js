@@ -11,8 +11,9 @@ function summarizeChanges(changes) {
   const [firstChange] = changes;
   if (changes.some(({ field }) => field === 'createdAt')) return 'Added';
   if (firstChange.field === 'deleted') return firstChange.value ? 'Deleted' : 'Restored';
-  if (firstChange.field.includes('Ids.'))
+  if (firstChange.field.includes('Ids.')) {
     return firstChange.value ? 'Card linked' : 'Card unlinked';
+  }
   const labels = uniq(changes.map(getFieldLabel).filter(Boolean));
   return labels.length > 0 ? `Changed: ${labels.join(', ')}` : 'Changed';
 }

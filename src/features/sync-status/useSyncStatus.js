@@ -5,6 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useStore } from 'zustand';
 
+import { countUnsentPhotos } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
 import { useIsConnected, useLocalState, useSession } from '../../services/hooks';
 
@@ -25,13 +26,14 @@ function describeSyncStatus({ pendingCount, refusedCount, isConnected }) {
       tone: 'warning',
     };
   }
-  if (isConnected === null)
+  if (isConnected === null) {
     return {
       title: 'Connecting…',
       subtitle: 'Nothing is waiting on this device.',
       icon: Cloud,
       tone: 'neutral',
     };
+  }
   return isConnected
     ? {
         title: 'All changes synced',
@@ -47,6 +49,14 @@ function describeSyncStatus({ pendingCount, refusedCount, isConnected }) {
       };
 }
 
+/** Counts the queued mutations and the photos that are not uploaded yet. */
+export function usePendingCount() {
+  const localIds = useStore(useSession().photoLibrary.state, (state) => state.localIds);
+  return useLocalState(
+    ({ mutations, records }) => mutations.length + countUnsentPhotos(records.photos, localIds),
+  );
+}
+
 /** Returns a function that tells whether the server has refused a mutation. */
 export function useIsRefused() {
   const refusals = useStore(useSession().syncEngine.status, (state) => state.refusals);
@@ -57,10 +67,11 @@ export function useIsRefused() {
 export function useSyncStatus() {
   const isConnected = useIsConnected();
   const mutations = useLocalState((state) => state.mutations);
+  const pendingCount = usePendingCount();
   const isRefused = useIsRefused();
 
   return describeSyncStatus({
-    pendingCount: mutations.length,
+    pendingCount,
     refusedCount: mutations.filter(isRefused).length,
     isConnected,
   });

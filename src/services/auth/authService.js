@@ -52,6 +52,7 @@ export function createAuthService({ firebaseAuth, deviceStorage, onError }) {
     async signIn({ token, email, hasPasskey = false }) {
       const { user } = await signInWithCustomToken(firebaseAuth, token);
       await storeAccount({ uid: user.uid, email, hasPasskey, isExpired: false });
+      deviceStorage.requestPersistence().catch(onError);
     },
 
     async signOut() {

@@ -1,11 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
-import { consumeTemporaryFile } from './files';
+import { readFileBytes, removeTemporaryFile } from './files';
 
 /** Resolves to `{ name, size, loadBytes }`, or null. Any type is offered: providers mislabel CSV. */
 export async function pickDocument() {
-  const { assets } = await getDocumentAsync({ base64: false });
+  // Android reads the original in place. Expo Go could not read a copy in the shared cache.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'android' });
   if (!assets) return null;
   const [{ name, size, uri }] = assets;
-  return { name, size, loadBytes: () => consumeTemporaryFile(uri) };
+  return {
+    name,
+    size,
+    loadBytes: () => readFileBytes(uri).finally(() => removeTemporaryFile(uri)),
+  };
 }

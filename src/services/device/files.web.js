@@ -1,10 +1,12 @@
 const downloadUrls = [];
 
-export async function consumeTemporaryFile(uri) {
+export async function readFileBytes(uri) {
   const response = await fetch(uri);
-  const bytes = new Uint8Array(await response.arrayBuffer());
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function removeTemporaryFile(uri) {
   URL.revokeObjectURL(uri);
-  return bytes;
 }
 
 export function createOutgoingFile(name, mimeType) {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { consumeTemporaryFile } from './files';
+import { readFileBytes, removeTemporaryFile } from './files';
 import { getResizeConstraint } from '../../domain/photos';
 
 const JPEG_QUALITY = 0.8;
@@ -24,7 +24,9 @@ export async function encodePhoto(uri) {
       width,
       height,
     } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return { bytes: await consumeTemporaryFile(jpegUri), width, height };
+    const bytes = await readFileBytes(jpegUri);
+    removeTemporaryFile(jpegUri);
+    return { bytes, width, height };
   } finally {
     image?.release();
     context.release();

@@ -1,9 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
 export const areNotificationsSupported = true;
+/** From Android 14 on, alarms are inexact until the user allows otherwise. */
+export const hasExactAlarmSetting = Platform.OS === 'android' && Platform.Version >= 34;
 
 async function createChannel() {
   if (Platform.OS !== 'android') return;
@@ -23,7 +25,22 @@ export async function requestNotificationPermission() {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** Makes `notifications`, each `{ id, title, body, triggerAt }`, the only scheduled ones. */
+/** Opens Android's "Alarms & reminders" setting, and resolves when the user returns. */
+export async function openExactAlarmSettings() {
+  await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  await new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+/**
+ * Makes `notifications`, each `{ id, title, body, triggerAt }`, the only scheduled ones. One whose
+ * time has passed is not scheduled, but is kept if Android has yet to deliver it.
+ */
 export async function setScheduledNotifications(notifications) {
   const unscheduled = new Map(
     notifications.map((notification) => [JSON.stringify(notification), notification]),
@@ -37,6 +54,7 @@ export async function setScheduledNotifications(notifications) {
 
   await createChannel();
   for (const [signature, { id, title, body, triggerAt }] of unscheduled) {
+    if (triggerAt <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { signature } },

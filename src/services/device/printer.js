@@ -1,6 +1,6 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import { consumeTemporaryFile, createOutgoingFile } from './files';
+import { createOutgoingFile, removeTemporaryFile } from './files';
 
 // iOS ignores the margins of the page's CSS. Android uses them and ignores these.
 const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
@@ -17,8 +17,9 @@ export async function printHtml(html) {
 }
 
 export async function sharePdf(html, fileName) {
-  const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS });
+  const { uri, base64 } = await printToFileAsync({ html, margins: IOS_MARGINS, base64: true });
+  removeTemporaryFile(uri);
   const file = createOutgoingFile(fileName, 'application/pdf');
-  file.appendBytes(await consumeTemporaryFile(uri));
+  file.writeBase64(base64);
   await file.share();
 }

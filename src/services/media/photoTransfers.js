@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createSerialRunner } from '../serialRunner';
 import { prefetchPhotos } from './photoPrefetch';
 import { uploadPendingPhotos } from './photoUploads';
+import { removePurgedFiles } from './purgedPhotos';
 import { subscribeToCollections } from '../store/subscribeToCollections';
 
 /** Uploads, prefetches and removes photo files as the records and the network change. */
@@ -22,7 +23,7 @@ export function startPhotoTransfers({ session, connectivity, onError }) {
   const requestPrefetch = createSerialRunner(() => prefetchPhotos(context), onError);
   const requestTransfers = createSerialRunner(async () => {
     await library.refreshLocalIds();
-    await library.removeFiles((photoId) => store.getRecord('photos', photoId)?.purgedAt);
+    await removePurgedFiles(context);
     requestUploads();
     if (Platform.OS !== 'web') requestPrefetch();
   }, onError);

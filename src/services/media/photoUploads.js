@@ -21,9 +21,9 @@ function isReadyToUpload(photo, { store, library }) {
 
 async function uploadPhoto(photoId, { library, isConnected, onError }) {
   async function sendFile() {
-    if (library.hasFile(photoId))
+    if (library.hasFile(photoId)) {
       await library.client.uploadFile(photoId, await library.files.readBytes(photoId));
-    else await library.client.copySourceFile(photoId);
+    } else await library.client.copySourceFile(photoId);
   }
 
   library.setUploadState(photoId, 'uploading');

@@ -72,6 +72,7 @@ export function createSession({
     },
 
     async loadRemainingData() {
+      removeOutgoingFiles();
       await photoLibrary.refreshLocalIds();
       for (const collection of OTHER_COLLECTIONS) await store.loadCollection(collection);
     },

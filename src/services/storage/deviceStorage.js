@@ -1,7 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 
 import { createLockManager } from './lockManager';
+
+// multiGet takes time quadratic in its key count, and merges concurrent calls into one.
+const KEYS_PER_READ = 500;
+
+async function readEntries(keys) {
+  const entries = [];
+  for (const chunkKeys of chunk(keys, KEYS_PER_READ)) {
+    entries.push(...(await AsyncStorage.multiGet(chunkKeys)));
+  }
+  return entries;
+}
 
 /**
  * Key-value storage for strings. An entry is a [key, value] pair; writing a null value removes the
@@ -9,12 +21,12 @@ import { createLockManager } from './lockManager';
  */
 export function createDeviceStorage() {
   return {
-    readEntries: (keys) => AsyncStorage.multiGet(keys),
+    readEntries,
 
     async readEntriesByPrefix(prefixes) {
       const allKeys = await AsyncStorage.getAllKeys();
       const keys = allKeys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
-      return keys.length > 0 ? AsyncStorage.multiGet(keys) : [];
+      return readEntries(keys);
     },
 
     async writeEntries(entries) {
@@ -26,6 +38,9 @@ export function createDeviceStorage() {
 
     /** A phone runs one instance of the app, so no other writer exists. */
     subscribeToExternalWrites: () => () => {},
+
+    /** A phone never evicts an app's storage. */
+    requestPersistence: async () => true,
 
     runExclusive: createLockManager().runExclusive,
   };

@@ -39,6 +39,9 @@ export function createDeviceStorage() {
       return () => channel.removeEventListener('message', handleMessage);
     },
 
+    /** Asks the browser not to evict this site's data when space runs short. */
+    requestPersistence: () => navigator.storage.persist(),
+
     runExclusive: (lockName, task) => navigator.locks.request(lockName, task),
   };
 }

@@ -1,4 +1,4 @@
-import { DRAFT_PREFIX } from './storageLayout';
+import { DRAFT_PREFIX, selectEntries } from './storageLayout';
 import { COLLECTION_NAMES } from '../../domain/collections';
 
 export function selectIsFullyLoaded(state) {
@@ -14,6 +14,10 @@ export function selectHasAllData(state) {
   return COLLECTION_NAMES.every((collection) => selectIsCollectionComplete(state, collection));
 }
 
+export function selectDrafts(state) {
+  return Object.fromEntries(selectEntries(Object.entries(state.deviceValues), DRAFT_PREFIX));
+}
+
 export function selectDraftCount(state) {
-  return Object.keys(state.deviceValues).filter((name) => name.startsWith(DRAFT_PREFIX)).length;
+  return Object.keys(selectDrafts(state)).length;
 }

@@ -29,8 +29,9 @@ function mergeField(serverCopy, changes, now) {
   const candidates = [serverCandidate, ...changes];
   const winner = maxBy(candidates, 'updatedAt');
   const winningChanges = winner === serverCandidate ? [] : [winner];
-  if (!(field in COLLECTIONS[collection].textFields))
+  if (!(field in COLLECTIONS[collection].textFields)) {
     return { winningChanges, revisionChanges: [] };
+  }
 
   const revisionChanges = findOverwrittenTexts(candidates, winner).flatMap(
     ({ value, updatedAt }) => {

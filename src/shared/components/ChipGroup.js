@@ -23,5 +23,5 @@ export function ChipGroup({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
+  chip: { minWidth: 50 },
 });

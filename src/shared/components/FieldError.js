@@ -1,11 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={styles.row}>

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,6 +10,7 @@ import { TextButtonRow } from './TextButtonRow';
 /** An inline message. Each of `actions` is `{ label, onPress }`. */
 export function Notice({ title, message, icon = Info, tone = 'info', actions = [], style }) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' && [title, message].join(' '));
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}>
       <Icon icon={icon} color={tone} />

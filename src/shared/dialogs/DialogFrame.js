@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from '../layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { KeyboardAvoidingView } from '../layout/keyboard';
 import { createThemedStyles, radii, spacing } from '../theme';
 
 /** A bottom sheet on a phone, and a centred panel on the wide portal. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { useIsKeyboardVisible } from './keyboard';
 
+import { useIsKeyboardVisible } from './keyboard';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { WrappingRow } from '../components/WrappingRow';
@@ -26,6 +26,7 @@ export function DetailScreen({
   subtitle,
   leading,
   badges,
+  hasWideBackButton = false,
   headerActions = [],
   footerActions = [],
   children,
@@ -37,6 +38,7 @@ export function DetailScreen({
   const { syncBadge, banner } = useContext(ScreenChromeContext);
   usePageTitle(title);
 
+  const backButton = <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />;
   const iconButtons = headerActions.map((action) => <IconButton key={action.label} {...action} />);
   const heading = (
     <View style={[styles.heading, isWideLayout && styles.wideHeading]}>
@@ -64,6 +66,7 @@ export function DetailScreen({
     <View style={styles.screen}>
       {isWideLayout ? (
         <WrappingRow style={styles.wideHeader}>
+          {hasWideBackButton && backButton}
           {heading}
           <WrappingRow>
             {iconButtons}
@@ -73,7 +76,7 @@ export function DetailScreen({
       ) : (
         <GradientHeader>
           <View style={styles.toolbar}>
-            <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+            {backButton}
             <View style={styles.syncSlot}>{syncBadge}</View>
             {iconButtons}
           </View>

@@ -3,9 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardStickyView } from './keyboard';
 import { IconButton } from '../components/IconButton';
 import { createThemedStyles, spacing } from '../theme';
 import { ScreenChromeContext } from './ScreenChromeContext';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAwareScrollView } from './keyboard';
 import { spacing } from '../theme';
 
 // Keeps the caret above the keyboard and the footer that rides on it.

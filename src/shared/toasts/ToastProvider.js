@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
@@ -9,10 +10,10 @@ const ShowToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,

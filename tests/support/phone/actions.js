@@ -11,7 +11,7 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
-export const pressTab = (name) => pressControl('tab', name);
+export const pressTab = (name) => pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 /** Focuses the field labelled `label`, replaces its text and blurs it. */
 export async function fillField(label, text) {

@@ -11,7 +11,8 @@ export function findChromium() {
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }

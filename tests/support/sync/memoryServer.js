@@ -50,8 +50,9 @@ export function createMemoryServer({ isVersionChecked = true } = {}) {
       onRecords({ records, isFromServer: true });
 
       function handleDocument(document) {
-        if (document.collection === collection)
+        if (document.collection === collection) {
           onRecords({ records: [document.record], isFromServer: true });
+        }
       }
       listeners.add(handleDocument);
       return () => listeners.delete(handleDocument);

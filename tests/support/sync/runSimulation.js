@@ -19,8 +19,9 @@ async function waitForConvergence({ server, devices, advanceTime }) {
   for (let pollCount = 0; pollCount < MAX_CONVERGENCE_POLL_COUNT; pollCount += 1) {
     await advanceTime(CONVERGENCE_POLL_MS);
     const areQueuesEmpty = devices.every(({ store }) => store.getState().mutations.length === 0);
-    if (areQueuesEmpty && findDivergences(devices, await readServerRecords(server)).length === 0)
+    if (areQueuesEmpty && findDivergences(devices, await readServerRecords(server)).length === 0) {
       return [];
+    }
   }
   return [
     'the devices did not converge',

@@ -38,8 +38,9 @@ export function CodeStep({ email, backLabel = 'Change address', onBack, onSigned
   }, [onBack]);
 
   function verifyCode(digits) {
-    if (digits.length !== CODE_LENGTH)
+    if (digits.length !== CODE_LENGTH) {
       return setErrorMessage('Enter the 6 digits from the e-mail.');
+    }
     return runRequest(async () => {
       await auth.signIn(await callFunction('verifySignInCode', { email, code: digits }));
       onSignedIn?.();

@@ -13,8 +13,9 @@ export function PasskeySignInButton({ typedEmail }) {
   const { isPending, errorMessage, setErrorMessage, runRequest } = useSignInRequest();
 
   function signInWithPasskey() {
-    if (!arePasskeysSupported())
+    if (!arePasskeysSupported()) {
       return setErrorMessage('Passkeys aren’t available here. Use an e-mailed code.');
+    }
     const { data: email, error } = emailSchema.safeParse(typedEmail);
     if (error && typedEmail.trim() !== '') return setErrorMessage(error.issues[0].message);
 

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../shared/components/AppText';
@@ -9,6 +8,7 @@ import { GradientSurface } from '../../../shared/components/GradientSurface';
 import { Icon } from '../../../shared/components/Icon';
 import { Logo } from '../../../shared/components/Logo';
 import { useIsWideLayout } from '../../../shared/hooks/useIsWideLayout';
+import { KeyboardAwareScrollView } from '../../../shared/layout/keyboard';
 import { ScreenTitle } from '../../../shared/layout/ScreenTitle';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
 

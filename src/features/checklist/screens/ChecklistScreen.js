@@ -52,7 +52,12 @@ function Checklist({ procedure, appointmentId }) {
     </>
   );
   return (
-    <DetailScreen title={procedure.title} badges={progressRow} footerActions={footerActions}>
+    <DetailScreen
+      title={procedure.title}
+      badges={progressRow}
+      hasWideBackButton
+      footerActions={footerActions}
+    >
       <ScreenScrollView>
         <SurgeonSummaries surgeons={surgeons} />
         <PhotoStrip procedureId={procedure.id} isReadOnly />

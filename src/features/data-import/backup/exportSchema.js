@@ -34,6 +34,7 @@ function createRecordSchema(collection, shape) {
     id,
     createdAt: time,
     deleted: z.boolean(),
+    purgedAt: z.nullable(time),
     fieldUpdatedAt: z.record(z.string(), z.string().regex(/^00\d{13}-\w{1,32}$/)),
     ...mapValues(topLevelTextFields, ({ maxLength }) => createText(maxLength)),
     ...shape,

@@ -1,31 +1,41 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import omit from 'lodash/omit';
 
 import { buildUpdateChanges } from '../../../domain/changes';
 import { COLLECTION_NAMES, createBlankRecord } from '../../../domain/collections';
+import { createFieldTimestamp } from '../../../domain/fieldTimestamp';
 import { buildLinkChanges } from '../../../domain/links';
 import { formatRecordTitle } from '../../../domain/recordTitle';
+import { buildReplacedTextRevisions } from '../../../domain/revisions';
 import { flattenSections } from '../../../domain/sections';
 import { formatCount } from '../../../domain/text';
 import { mapInTimeSlices } from '../../../shared/utils/timeSlicing';
 import { deriveAvailableId } from '../deriveRecordId';
 
 // The timestamp of a value that has none, which loses to every edit.
-const OLDEST_TIMESTAMP = '000000000000000-import';
+const OLDEST_TIMESTAMP = createFieldTimestamp(0, 'import');
 
-/** Keeps an id of the same account, unless its record was purged and can only return as a new one. */
-function createIdMapper(sourceOwnerId, { records, ownerId }) {
-  const isPurged = (id) =>
-    COLLECTION_NAMES.some((collection) => records[collection].get(id)?.purgedAt);
-  return memoize((id) =>
-    sourceOwnerId === ownerId && !isPurged(id) ? id : deriveAvailableId(ownerId, id, isPurged),
+/** Keeps an id of the same account, unless its record was purged since and must return as a new one. */
+function createIdMapper({ account, records: sources }, { records, ownerId }) {
+  const purgedSourceIds = new Set(
+    Object.values(sources)
+      .flat()
+      .filter(({ purgedAt }) => purgedAt)
+      .map(({ id }) => id),
   );
+  return memoize((sourceId) => {
+    const isTaken = (id) =>
+      !purgedSourceIds.has(sourceId) &&
+      COLLECTION_NAMES.some((collection) => records[collection].get(id)?.purgedAt);
+    return account.id === ownerId && !isTaken(sourceId)
+      ? sourceId
+      : deriveAvailableId(ownerId, sourceId, isTaken);
+  });
 }
 
-function listFieldValues(
-  { id: _id, fieldUpdatedAt: _timestamps, surgeonIds: _links, sections, ...values },
-  mapId,
-) {
+function listFieldValues({ sections, ...source }, mapId) {
+  const values = omit(source, ['id', 'fieldUpdatedAt', 'purgedAt', 'surgeonIds']);
   const mappedValues = mapValues(values, (value, field) => {
     if (field.endsWith('Ids')) return value.map(mapId);
     return field.endsWith('Id') && value ? mapId(value) : value;
@@ -40,7 +50,7 @@ function buildRecordChanges(collection, source, target, { mapId, exportedSurgeon
     updatedAt > (target.fieldUpdatedAt[targetField] ?? '');
 
   const fieldChanges = buildUpdateChanges(collection, target, listFieldValues(source, mapId))
-    .map((change) => ({ ...change, baseUpdatedAt: null, updatedAt: getTimestamp(change.field) }))
+    .map((change) => ({ ...change, updatedAt: getTimestamp(change.field) }))
     .filter(({ updatedAt, field }) => isNewer(updatedAt, field));
 
   const linkChanges = (source.surgeonIds ?? []).flatMap((surgeonId) => {
@@ -53,18 +63,21 @@ function buildRecordChanges(collection, source, target, { mapId, exportedSurgeon
       updatedAt,
     }));
   });
-  return [...fieldChanges, ...linkChanges];
+  return [...fieldChanges, ...linkChanges, ...buildReplacedTextRevisions(target, fieldChanges)];
 }
 
-function getStatus(target, changes) {
+function getStatus(source, target, changes) {
   if (target.createdAt === null) return 'new';
+  if (target.deleted && !source.deleted && !changes.some(({ field }) => field === 'deleted')) {
+    return 'deleted';
+  }
   return changes.length > 0 ? 'updated' : 'unchanged';
 }
 
 /** Plans the import of `backup` into `context.records`, as planSpreadsheetImport does for a table. */
 export async function planBackupImport(backup, context) {
-  const { account, records: sources } = backup.data;
-  const mapId = createIdMapper(account.id, context);
+  const sources = backup.data.records;
+  const mapId = createIdMapper(backup.data, context);
   const exportedSurgeonIds = new Set(sources.surgeons.map(({ id }) => id));
 
   function planRecord([collection, source]) {
@@ -78,7 +91,7 @@ export async function planBackupImport(backup, context) {
       collection,
       changes,
       title: formatRecordTitle(collection, source),
-      status: getStatus(target, changes),
+      status: getStatus(source, target, changes),
       isHidden: source.deleted || collection === 'revisions',
       readPhoto: needsFile ? () => backup.readPhoto(source.id) : undefined,
     };
@@ -94,7 +107,8 @@ export async function planBackupImport(backup, context) {
   const problem = {
     id: 'photos',
     title: formatCount(missingCount, 'photo'),
-    reason: 'This file doesn’t have the pictures. Import the ZIP export to get them.',
+    reason:
+      'This file doesn’t have the pictures. They are in the ZIP export, or in its other parts.',
   };
   return {
     items: items.filter((item) => !lacksFile(item)),

@@ -15,12 +15,14 @@ export const MAX_ARCHIVE_MEGABYTES = 500;
 function parseExport(bytes) {
   const json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   if (json?.format !== EXPORT_FORMAT) throw new ImportError('This file isn’t a Scrubfolio export.');
-  if (json.version > EXPORT_VERSION)
+  if (json.version > EXPORT_VERSION) {
     throw new ImportError('This export is from a newer Scrubfolio. Update the app to import it.');
+  }
 
   const { data, error } = exportSchema.safeParse(json);
-  if (error)
+  if (error) {
     throw new ImportError(`This export is damaged at ${error.issues[0].path.join(' › ')}.`);
+  }
   return data;
 }
 

@@ -13,11 +13,13 @@ const STATUS_BADGES = {
   new: { label: 'New', tone: 'success' },
   updated: { label: 'Adds to yours', tone: 'info' },
   unchanged: { label: 'Already here', tone: 'neutral' },
+  deleted: { label: 'In Recently deleted', tone: 'warning' },
 };
 
 function renderRow(item, groupKey) {
-  if (groupKey === 'problems')
+  if (groupKey === 'problems') {
     return <ListRow icon={CircleAlert} tone="warning" title={item.title} subtitle={item.reason} />;
+  }
   const { title, details = '', status, keptLabels = [] } = item;
   return (
     <ListRow

@@ -5,6 +5,26 @@ import { parseNotes } from './parseNotes';
 
 test.each([
   ['a heading alone', 'SUTURES\n2-0 Vicryl', { sutures: '2-0 Vicryl' }],
+  [
+    'a subheading right below a heading',
+    'Meds:\nOn field:\nMarcaine',
+    { medications: 'On field:\nMarcaine' },
+  ],
+  [
+    'a list after a blank line',
+    'Instruments:\n\n- Suture scissors',
+    { instruments: '- Suture scissors' },
+  ],
+  [
+    'a list that starts on the heading’s line',
+    'Instruments: major\nSuture scissors',
+    { instruments: 'major\nSuture scissors' },
+  ],
+  [
+    'numbered headings',
+    '1. Position: supine\n2. Meds: TXA',
+    { positioning: 'supine', medications: 'TXA' },
+  ],
   ['a Markdown heading', '## Meds:\nTXA', { medications: 'TXA' }],
   ['a heading that leads a line', 'position: supine', { positioning: 'supine' }],
   [

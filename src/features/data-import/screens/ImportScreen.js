@@ -29,12 +29,13 @@ export function ImportScreen({ navigation }) {
 
   async function chooseFile() {
     const file = await pickDocument();
-    if (file)
+    if (file) {
       setContent(
         await readImportFile(file).catch(({ message }) => ({
           failure: { name: file.name, message },
         })),
       );
+    }
   }
 
   if (sheets) return <SpreadsheetPreview sheets={sheets} onCancel={clearContent} />;

@@ -53,8 +53,9 @@ function GloveOffer({ form, gloveSize }) {
     gloveSize === '' ||
     gloveSize === surgeon.gloveSize ||
     gloveSize.length > MAX_SHORT_TEXT_LENGTH
-  )
+  ) {
     return null;
+  }
 
   return (
     <RowGroup>

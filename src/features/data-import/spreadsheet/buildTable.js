@@ -4,17 +4,19 @@ import range from 'lodash/range';
 
 import { formatNumber } from '../../../domain/text';
 import { ImportError } from '../importError';
-import { findColumnTarget } from './columns';
+import { findColumnTarget, IDENTIFYING_TARGETS } from './columns';
 
-export const MAX_ROW_COUNT = 20_000;
+const MAX_TITLE_CELL_COUNT = 2;
+const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
-/** Rates `cells` as a header row: by known names first, and by filled cells among equals. */
+/** Rates `cells` as a header: by known names if one is a surgeon or procedure, then by filled cells. */
 export function rateHeader(cells) {
-  const filledCells = cells.filter(Boolean);
-  const knownCount = filledCells.filter((cell) => findColumnTarget(cell) !== 'text').length;
-  return knownCount * MAX_COLUMN_COUNT + filledCells.length;
+  const targets = cells.filter(Boolean).map(findColumnTarget);
+  const isIdentifying = targets.some((target) => IDENTIFYING_TARGETS.includes(target));
+  const knownCount = isIdentifying ? targets.filter((target) => target !== 'text').length : 0;
+  return knownCount * MAX_COLUMN_COUNT + targets.length;
 }
 
 /** Turns a grid of strings into `{ headers, rows }`, without title rows, blank rows or blank columns. */
@@ -22,7 +24,7 @@ export function buildTable(grid) {
   const filledRows = grid
     .map((cells, rowIndex) => ({
       rowNumber: rowIndex + 1,
-      cells: cells.map((cell) => cell.trim()),
+      cells: cells.map((cell) => cell.trim().normalize()),
     }))
     .filter(({ cells }) => cells.some(Boolean));
   const headerRow = maxBy(filledRows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
@@ -39,12 +41,18 @@ export function buildTable(grid) {
   }
 
   const columnCount = maxBy(rows, 'cells.length').cells.length;
-  if (columnCount > MAX_COLUMN_COUNT)
+  if (columnCount > MAX_COLUMN_COUNT) {
     throw new ImportError(`This file has more than ${MAX_COLUMN_COUNT} columns.`);
+  }
   const columnIndexes = range(columnCount).filter((index) =>
     rows.some(({ cells }) => cells[index]),
   );
+  const skippedRows = filledRows.filter(
+    ({ rowNumber, cells }) =>
+      rowNumber < headerRow.rowNumber && cells.filter(Boolean).length > MAX_TITLE_CELL_COUNT,
+  );
   return {
+    skippedRowNumbers: skippedRows.map(({ rowNumber }) => rowNumber),
     headers: columnIndexes.map((index) => headerRow.cells[index] || `Column ${index + 1}`),
     rows: rows.map(({ rowNumber, cells }) => ({
       rowNumber,

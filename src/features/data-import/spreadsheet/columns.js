@@ -5,6 +5,9 @@ import { findHeading, normalizeHeading } from '../headings';
 export const SURGEON_FIELDS = Object.keys(COLLECTIONS.surgeons.textFields);
 export const SECTION_KEYS = SECTIONS.map(({ key }) => key);
 
+export const NAME_TARGETS = ['surgeonName', 'firstName', 'lastName'];
+export const IDENTIFYING_TARGETS = [...NAME_TARGETS, 'title'];
+
 /** What a column can be imported as. */
 export const COLUMN_TARGETS = [
   { id: 'surgeonName', title: 'Surgeon’s name' },
@@ -30,6 +33,7 @@ const HEADERS_BY_TARGET = {
     'dr',
     'physician',
     'provider',
+    'attending',
     'name',
     'full name',
   ],

@@ -8,8 +8,9 @@ import { createSurgeonRegistry } from './surgeonRegistry';
 function appendLine(collection, values, field, text) {
   const { label, maxLength } = COLLECTIONS[collection].textFields[field];
   const combinedText = values[field] ? `${values[field]}\n${text}` : text;
-  if (combinedText.length > maxLength)
+  if (combinedText.length > maxLength) {
     throw new ImportError(`${label} would be over ${formatNumber(maxLength)} characters.`);
+  }
   return { ...values, [field]: combinedText };
 }
 

@@ -1,57 +1,17 @@
-import capitalize from 'lodash/capitalize';
-
 import { procedureSchema, surgeonSchema } from '../../../domain/schemas';
-import { findHeading } from '../headings';
 import { ImportError } from '../importError';
-import { SECTION_KEYS, SURGEON_FIELDS } from './columns';
+import { formatLabelledCell, isContentCell, isDetailCell, listCardLines } from './cardLines';
+import { SURGEON_FIELDS } from './columns';
 import { splitFullName } from './surgeonMatching';
+
+// What a spreadsheet makes of a cell such as "3-0" or "1/2": "2000-03-01", "Mar-00" or "2-Jan".
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const ACCIDENTAL_DATE_PATTERN = new RegExp(`^(?:2000-\\d\\d-01|${MONTH}-\\d\\d|\\d\\d?-${MONTH})$`);
 
 function parseValues(schema, values) {
   const { data, error } = schema.safeParse(values);
   if (error) throw new ImportError(error.issues[0].message);
   return data;
-}
-
-/** A known heading is spelled one way, whatever its case in the file. */
-function prefixLabel(label, text) {
-  return `${findHeading(label) ? capitalize(label) : label}: ${text}`;
-}
-
-/** A heading that is narrower than its section, such as "Local" or "Dressings", stays in the text. */
-function labelText(label, text) {
-  return !label || findHeading(label)?.isSectionName ? text : prefixLabel(label, text);
-}
-
-function listCardLines(cells, getText) {
-  const category = getText('category');
-  const itemLines = [
-    ...cells
-      .filter(({ target }) => SECTION_KEYS.includes(target))
-      .map(({ target, header, text }) => ({
-        sectionKey: target,
-        text: labelText(findHeading(header) && header, text),
-      })),
-    ...cells
-      .filter(({ target }) => target === 'item')
-      .map(({ text }) => ({
-        sectionKey: findHeading(category)?.sectionKey ?? 'specialSteps',
-        text: labelText(category, text),
-      })),
-  ];
-
-  const quantity = getText('quantity');
-  const itemLine = getText('item') || itemLines.length === 1 ? itemLines.at(-1) : null;
-  const usedTargets = [getText('item') && 'category', itemLine && 'quantity'];
-  if (itemLine) itemLine.isItem = true;
-  if (itemLine && quantity)
-    itemLine.text += /^\d+$/.test(quantity) ? ` x${quantity}` : ` (${quantity})`;
-  const otherLines = cells
-    .filter(
-      ({ target }) =>
-        ['text', 'category', 'quantity'].includes(target) && !usedTargets.includes(target),
-    )
-    .map(({ header, text }) => ({ sectionKey: 'specialSteps', text: prefixLabel(header, text) }));
-  return { itemLines, otherLines };
 }
 
 function parseSurgeon(getText, extraPreferences) {
@@ -64,7 +24,9 @@ function parseSurgeon(getText, extraPreferences) {
     ...values,
     firstName: values.firstName || splitName.firstName,
     lastName: values.lastName || splitName.lastName,
-    generalPreferences: [values.generalPreferences, ...extraPreferences].join('\n'),
+    generalPreferences: [values.generalPreferences, splitName.remark, ...extraPreferences]
+      .filter(Boolean)
+      .join('\n'),
   });
 }
 
@@ -72,22 +34,25 @@ function parseSurgeon(getText, extraPreferences) {
  * Parses one row's filled `cells`, each `{ header, target, text }`, into `{ surgeon, card }`, either
  * of which may be null. Throws an ImportError with the reason for a bad row.
  */
-export function parseRow(cells) {
+export function parseRow({ cells, hasRowPerItem }) {
+  const dateCell = cells.find(({ text }) => ACCIDENTAL_DATE_PATTERN.test(text));
+  if (dateCell) {
+    throw new ImportError(
+      `“${dateCell.text}” under ${dateCell.header} looks like a size that the spreadsheet turned into a date.`,
+    );
+  }
+
   const getText = (target) =>
     cells
       .filter((cell) => cell.target === target)
       .map(({ text }) => text)
       .join('\n');
-  const { itemLines, otherLines } = listCardLines(cells, getText);
   const title = getText('title').replace(/\s+/g, ' ');
-
   if (!title) {
-    if (itemLines.length > 0 || getText('code'))
+    if (cells.some(isContentCell) || getText('code')) {
       throw new ImportError('It has card details but no procedure.');
-    const surgeon = parseSurgeon(
-      getText,
-      otherLines.map(({ text }) => text),
-    );
+    }
+    const surgeon = parseSurgeon(getText, cells.filter(isDetailCell).map(formatLabelledCell));
     if (!surgeon) throw new ImportError('It names neither a surgeon nor a procedure.');
     return { surgeon, card: null };
   }
@@ -97,6 +62,6 @@ export function parseRow(cells) {
   const card = parseValues(procedureSchema, { title, code, surgeonIds: [] });
   return {
     surgeon: parseSurgeon(getText, []),
-    card: { title: card.title, code: card.code, lines: [...itemLines, ...otherLines] },
+    card: { title: card.title, code: card.code, lines: listCardLines(cells, hasRowPerItem) },
   };
 }

@@ -1,89 +1,27 @@
-import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 
-import { buildCreateChanges, buildUpdateChanges, getFieldValue } from '../../../domain/changes';
-import { COLLECTIONS } from '../../../domain/collections';
-import { buildLinkChanges } from '../../../domain/links';
-import { formatSurgeonName } from '../../../domain/surgeonName';
-import { joinDetails } from '../../../domain/text';
+import { createFieldTimestamp } from '../../../domain/fieldTimestamp';
 import { mapInTimeSlices } from '../../../shared/utils/timeSlicing';
 import { ImportError } from '../importError';
-import { SECTION_KEYS } from './columns';
+import { labelCells } from './labelCells';
 import { createRowMerger } from './mergeRows';
 import { parseRow } from './parseRow';
+import { planCard, planSurgeon } from './planItems';
 import { buildNameKeys, isPartialName } from './surgeonMatching';
 
-const IDENTIFYING_TARGETS = ['surgeonName', 'firstName', 'lastName', 'title'];
-const isIdentifying = ({ target }) => IDENTIFYING_TARGETS.includes(target);
-
-/** Labels each filled cell. With a row per item, only a card's first row needs to name it. */
-function labelCells({ headers, rows }, targets) {
-  const hasRowPerItem =
-    targets.includes('item') ||
-    targets.filter((target) => SECTION_KEYS.includes(target)).length === 1;
-  let identifyingCells = [];
-  return mapInTimeSlices(rows, ({ rowNumber, cells: texts }) => {
-    const cells = texts
-      .map((text, index) => ({ text, header: headers[index], target: targets[index] }))
-      .filter(({ text, target }) => text !== '' && target !== 'ignored');
-    const isContinuation = hasRowPerItem && cells.length > 0 && !cells.some(isIdentifying);
-    if (!isContinuation) identifyingCells = cells.filter(isIdentifying);
-    return { rowNumber, cells: isContinuation ? [...identifyingCells, ...cells] : cells };
-  });
+function buildProblem(rowNumber, reason) {
+  return { id: rowNumber, title: `Row ${rowNumber}`, reason };
 }
 
-/** Creates a record, or fills in only those fields of an existing one that have never had a value. */
-function planRecord(collection, existingRecord, id, values) {
-  const filledValues = pickBy(values);
-  if (!existingRecord)
-    return {
-      status: 'new',
-      changes: buildCreateChanges(collection, id, filledValues),
-      keptLabels: [],
-    };
-
-  const isUntouched = (field) =>
-    !getFieldValue(existingRecord, field) && !(field in existingRecord.fieldUpdatedAt);
-  const differences = buildUpdateChanges(collection, existingRecord, filledValues);
-  const changes = differences.filter(({ field }) => isUntouched(field));
-  const keptLabels = differences
-    .filter(({ field }) => !isUntouched(field) && !IDENTIFYING_TARGETS.includes(field))
-    .map(({ field }) => COLLECTIONS[collection].textFields[field].label);
-  return { status: changes.length > 0 ? 'updated' : 'unchanged', changes, keptLabels };
-}
-
-function planSurgeon([id, values], { records }) {
-  const details = joinDetails(
-    values.specialty,
-    values.hospital,
-    values.gloveSize && `gloves ${values.gloveSize}`,
-  );
-  return {
-    id,
-    collection: 'surgeons',
-    title: formatSurgeonName(values),
-    details,
-    ...planRecord('surgeons', records.surgeons.get(id), id, values),
-  };
-}
-
-function planCard({ key, id, surgeonId, values }, { records }, surgeons) {
-  const plan = planRecord('procedures', records.procedures.get(id), id, values);
-  const sectionTexts = SECTION_KEYS.map((sectionKey) => values[`sections.${sectionKey}`]);
-  return {
-    ...plan,
-    id: key,
-    collection: 'procedures',
-    title: values.title,
-    details: joinDetails(
-      surgeonId ? formatSurgeonName(surgeons.get(surgeonId)) : 'No surgeon',
-      ...sectionTexts,
+/** Dates imported values at the epoch, so that they lose to an edit that this device has not seen. */
+function backdateChanges(items) {
+  const updatedAt = createFieldTimestamp(0, `import${Date.now()}`);
+  return items.map((item) => ({
+    ...item,
+    changes: item.changes.map((change) =>
+      change.field === 'createdAt' ? change : { ...change, updatedAt },
     ),
-    changes: [
-      ...plan.changes,
-      ...(plan.status === 'new' && surgeonId ? buildLinkChanges(surgeonId, id) : []),
-    ],
-  };
+  }));
 }
 
 /**
@@ -91,8 +29,10 @@ function planCard({ key, id, surgeonId, values }, { records }, surgeons) {
  * `{ items, problems }`: one item with its `changes` per surgeon and card, and the skipped rows.
  */
 export async function planSpreadsheetImport(table, targets, context) {
-  const merger = createRowMerger(context);
-  const problems = [];
+  const { surgeons, cards, resolveSurgeonId, mergeRow } = createRowMerger(context);
+  const problems = table.skippedRowNumbers.map((rowNumber) =>
+    buildProblem(rowNumber, 'It is above the column names.'),
+  );
 
   /** Maps `rows`, leaving out and reporting those for which `mapRow` throws an ImportError. */
   async function mapValidRows(rows, mapRow) {
@@ -101,27 +41,27 @@ export async function planSpreadsheetImport(table, targets, context) {
         return [{ ...row, ...mapRow(row) }];
       } catch (error) {
         if (!(error instanceof ImportError)) throw error;
-        problems.push({ id: row.rowNumber, title: `Row ${row.rowNumber}`, reason: error.message });
+        problems.push(buildProblem(row.rowNumber, error.message));
         return [];
       }
     });
     return results.flat();
   }
 
-  const parsedRows = await mapValidRows(await labelCells(table, targets), ({ cells }) =>
-    parseRow(cells),
-  );
+  const parsedRows = await mapValidRows(await labelCells(table, targets), parseRow);
   // Full names are registered first, so that a bare last name is matched against all of them.
   const namedRows = await mapValidRows(parsedRows, ({ surgeon }) => {
-    if (surgeon && !isPartialName(buildNameKeys(surgeon))) merger.resolveSurgeonId(surgeon);
+    if (surgeon && !isPartialName(buildNameKeys(surgeon))) resolveSurgeonId(surgeon);
   });
-  await mapValidRows(namedRows, merger.mergeRow);
+  await mapValidRows(namedRows, mergeRow);
 
-  const surgeonItems = await mapInTimeSlices(merger.surgeons, (entry) =>
-    planSurgeon(entry, context),
-  );
-  const cardItems = await mapInTimeSlices(merger.cards.values(), (card) =>
-    planCard(card, context, merger.surgeons),
-  );
-  return { items: [...surgeonItems, ...cardItems], problems: sortBy(problems, 'id') };
+  const items = [
+    ...(await mapInTimeSlices(surgeons, ([id, values]) =>
+      planSurgeon(id, values, context.records),
+    )),
+    ...(await mapInTimeSlices(cards.values(), (card) =>
+      planCard(card, surgeons.get(card.surgeonId), context.records),
+    )),
+  ];
+  return { items: backdateChanges(items), problems: sortBy(problems, 'id') };
 }

@@ -29,9 +29,10 @@ export function readCsv(bytes) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(text) });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError)
+  if (quoteError) {
     throw new ImportError(
       `Row ${quoteError.row + 1} has a quotation mark that isn’t closed properly.`,
     );
+  }
   return [{ name: 'CSV', table: buildTable(data) }];
 }

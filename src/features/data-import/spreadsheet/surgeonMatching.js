@@ -1,21 +1,19 @@
 import { parseSurgeonName } from '../../../domain/surgeonName';
 import { normalizeText } from '../../../domain/text';
 
-// "Do" is also a last name, so that credential counts only with periods or after a comma.
+// "Do" is also a last name, so that credential counts only in capitals or with periods.
 const CREDENTIALS_PATTERN =
-  /(?:[,\s]+(?:m\.?d\.?|d\.o\.?|ph\.?d\.?|dpm|dds|dmd|facs|mbbs)|,\s*do)+$/i;
+  /(?:[,\s]+(?:[Mm]\.?[Dd]\.?|D\.?O\.?|Ph\.?D\.?|DPM|DDS|DMD|MBBS|MPH|FACS|FACOG|FAAOS|FRCS))+$/;
+const REMARK_PATTERN = /\s*\((.*)\)\s*$/;
+const TRAILING_INITIAL_PATTERN = /^([^,]+?)\s+(\S\.?)$/;
 const LAST_NAME_PATTERN =
   /(?:^|\s)((?:(?:van|von|de|del|della|der|den|di|da|la|el|al|st\.?)\s+)*\S+(?:\s+(?:jr|sr|ii|iii|iv)\.?)?)$/i;
 
-/** Splits "Ortiz, Lena" or "Dr. Lena Ortiz, MD" into `{ firstName, lastName }`. */
-export function splitFullName(fullName) {
-  const typedName = fullName
-    .replace(CREDENTIALS_PATTERN, '')
-    .replace(/,(?=\s*(?:jr|sr|ii|iii|iv)\b)/i, '');
-  const { lastName: name } = parseSurgeonName({ firstName: '', lastName: typedName });
-  const [beforeComma, ...afterComma] = name.split(',');
-  if (afterComma.length > 0)
+function splitName(name) {
+  const [beforeComma, ...afterComma] = name.replace(TRAILING_INITIAL_PATTERN, '$1,$2').split(',');
+  if (afterComma.length > 0) {
     return { firstName: afterComma.join(' ').trim(), lastName: beforeComma.trim() };
+  }
 
   const [firstWord, ...laterWords] = name.split(/\s+/);
   const lastName = laterWords.join(' ').match(LAST_NAME_PATTERN)?.[1] ?? firstWord;
@@ -23,6 +21,16 @@ export function splitFullName(fullName) {
     firstName: [firstWord, ...laterWords].join(' ').slice(0, -lastName.length).trim(),
     lastName,
   };
+}
+
+/** Splits "Ortiz, Lena" or "Dr. Lena Ortiz, MD (hand)" into `{ firstName, lastName, remark }`. */
+export function splitFullName(fullName) {
+  const typedName = fullName
+    .replace(REMARK_PATTERN, '')
+    .replace(CREDENTIALS_PATTERN, '')
+    .replace(/,(?=\s*(?:jr|sr|ii|iii|iv)\b)/i, '');
+  const { lastName: untitledName } = parseSurgeonName({ firstName: '', lastName: typedName });
+  return { ...splitName(untitledName), remark: fullName.match(REMARK_PATTERN)?.[1] };
 }
 
 function listWords(text) {
@@ -35,7 +43,9 @@ function listWords(text) {
 /** Returns a name's comparable parts. `key` is the same however the name was divided. */
 export function buildNameKeys(surgeon) {
   const { firstName, lastName } = parseSurgeonName(surgeon);
-  const [firstWords, lastWords] = [firstName, lastName].map(listWords);
+  const isMiddleInitial = (word, index) => index > 0 && word.length === 1;
+  const firstWords = listWords(firstName).filter((word, index) => !isMiddleInitial(word, index));
+  const lastWords = listWords(lastName);
   return {
     key: [...firstWords, ...lastWords].join(' '),
     first: firstWords.join(' '),

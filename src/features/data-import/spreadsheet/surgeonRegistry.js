@@ -14,15 +14,17 @@ export function createSurgeonRegistry(surgeons, ownerId) {
   return function resolveSurgeonId(values) {
     const nameKeys = buildNameKeys(values);
     const [match, ...otherMatches] = findNameMatches(entries, nameKeys);
-    if (otherMatches.length > 0)
+    if (otherMatches.length > 0) {
       throw new ImportError(
         `More than one surgeon is named ${values.lastName}. Add the first name.`,
       );
+    }
 
     if (match) {
       // Once "Ortiz" has matched "Lena Ortiz", it must not match "Juan Ortiz" too.
-      if (isPartialName(match.nameKeys) && nameKeys.first.length > match.nameKeys.first.length)
+      if (isPartialName(match.nameKeys) && nameKeys.first.length > match.nameKeys.first.length) {
         match.nameKeys = nameKeys;
+      }
       return match.id;
     }
     const id = deriveAvailableId(

@@ -3,11 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLocalState, useLocalStore } from '../../../services/hooks';
 import { Chip } from '../../../shared/components/Chip';
-import { WrappingRow } from '../../../shared/components/WrappingRow';
 import { useDialog } from '../../../shared/dialogs/useDialog';
+import { spacing } from '../../../shared/theme';
 import { RECORD_TYPES } from '../../records/recordTypes';
 import { useOpenRecord } from '../../records/useOpenRecord';
 import { useOptionPicker } from '../../records/useOptionPicker';
@@ -49,10 +50,11 @@ function NoteLinkChip({ link, links, onChange }) {
     });
   }
 
-  if (!name)
+  if (!name) {
     return (
       <Chip label={label} aria-label={`Link ${label}`} trailingIcon={Plus} onPress={chooseRecord} />
     );
+  }
   return (
     <Chip
       isSelected
@@ -67,10 +69,20 @@ function NoteLinkChip({ link, links, onChange }) {
 /** Edits a note's `links`. `onChange` receives the changed link, such as `{ surgeonId }`. */
 export function NoteLinkChips({ links, onChange }) {
   return (
-    <WrappingRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       {NOTE_LINKS.map((link) => (
         <NoteLinkChip key={link.field} link={link} links={links} onChange={onChange} />
       ))}
-    </WrappingRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -2,13 +2,13 @@ import pick from 'lodash/pick';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useIsKeyboardVisible } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
 import { formatDate } from '../../../services/dateFormat';
 import { useLocalState, useLocalStore, useRecord } from '../../../services/hooks';
 import { useDialog } from '../../../shared/dialogs/useDialog';
+import { KeyboardAvoidingView, useIsKeyboardVisible } from '../../../shared/layout/keyboard';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { spacing } from '../../../shared/theme';
 import { ConflictNotice } from '../../history/components/ConflictNotice';

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { KeyboardStickyView } from '../../../shared/layout/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoLabelControl } from './PhotoLabelControl';
 import { buildUpdateChanges } from '../../../domain/changes';
 import { useLocalStore } from '../../../services/hooks';
 import { TextField } from '../../../shared/components/TextField';
+import { KeyboardStickyView } from '../../../shared/layout/keyboard';
 import { createThemedStyles, spacing } from '../../../shared/theme';
 import { ConflictNotice } from '../../history/components/ConflictNotice';
 import { useAutosavedField } from '../../records/useAutosavedField';

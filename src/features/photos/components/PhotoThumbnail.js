@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describePhoto, PHOTO_LABELS } from '../../../domain/photos';
@@ -15,12 +16,13 @@ export function PhotoThumbnail({ photo, style }) {
   const styles = useStyles();
   const openRecord = useOpenRecord();
   const { uri, status, retryTransfer } = usePhotoFile(photo);
+  const [isDisplayed, setIsDisplayed] = useState(false);
 
   return (
     <View style={style}>
       <Touchable
         aria-label={`Photo. ${describePhoto(photo)}`}
-        aria-busy={status === 'loading'}
+        aria-busy={status === 'loading' || (status === 'ready' && !isDisplayed)}
         onPress={() => openRecord('photos', photo.id)}
         style={styles.frame}
       >
@@ -28,6 +30,7 @@ export function PhotoThumbnail({ photo, style }) {
           <Image
             accessibilityLabel=""
             source={uri}
+            onLoad={() => setIsDisplayed(true)}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />

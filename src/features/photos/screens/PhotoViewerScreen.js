@@ -67,8 +67,9 @@ function PhotoViewer({ photo }) {
 
 export function PhotoViewerScreen({ route }) {
   const photo = useRecord('photos', route.params.photoId);
-  if (!photo || photo.deleted)
+  if (!photo || photo.deleted) {
     return <UnavailableRecordScreen collection="photos" record={photo} />;
+  }
   return (
     <ThemeProvider colorScheme="dark">
       <PhotoViewer photo={photo} />

@@ -30,10 +30,11 @@ export function Agenda({ appointments, firstDay, now, onAdd }) {
   );
 
   function renderItem(item) {
-    if (item === FREE_DAY_ITEM)
+    if (item === FREE_DAY_ITEM) {
       return (
         <ListRow icon={Plus} title="No cases" subtitle="Add one for this day" onPress={onAdd} />
       );
+    }
     const nextCaseLabel = item.startAt <= now ? 'Now' : 'Next';
     return (
       <AppointmentRow

@@ -5,13 +5,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DayButton } from './DayButton';
+import { MonthGrid } from './MonthGrid';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { DialogBody } from '../../../shared/dialogs/DialogBody';
 import { spacing } from '../../../shared/theme';
-import { DayButton } from './DayButton';
-import { MonthGrid } from './MonthGrid';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 

@@ -24,10 +24,12 @@ function describeResult(collection, record, records) {
     return { title, details: joinDetails(formatDate(record.startAt), surgeonName) };
   }
   const title = formatRecordTitle(collection, record);
-  if (collection === 'procedures')
+  if (collection === 'procedures') {
     return { title, details: formatLinkedSurgeonNames(record, records.surgeons) };
-  if (collection === 'photos')
+  }
+  if (collection === 'photos') {
     return { title, details: records.procedures.get(record.procedureId).title };
+  }
   return { title };
 }
 

@@ -1,9 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../../domain/text';
 import { SearchField } from '../../../shared/components/SearchField';
 import { useKeyboardShortcut } from '../../../shared/hooks/useKeyboardShortcut';
+import { KeyboardAvoidingView } from '../../../shared/layout/keyboard';
 import { TabScreen } from '../../../shared/layout/TabScreen';
 import { ThemeProvider } from '../../../shared/theme';
 import { SearchResults } from '../components/SearchResults';
@@ -34,12 +36,18 @@ export function SearchScreen() {
         </ThemeProvider>
       }
     >
-      <SearchResults
-        query={query}
-        groups={groups}
-        suggestion={suggestion}
-        onChangeQuery={setText}
-      />
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
+        <SearchResults
+          query={query}
+          groups={groups}
+          suggestion={suggestion}
+          onChangeQuery={setText}
+        />
+      </KeyboardAvoidingView>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+});

@@ -9,6 +9,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 
 import { getProfileInitials } from '../../../domain/profile';
+import { hasExactAlarmSetting } from '../../../services/device/notifications';
 import { useSession } from '../../../services/hooks';
 import { useCachedFunction } from '../../../services/useCachedFunction';
 import { AppText } from '../../../shared/components/AppText';
@@ -18,6 +19,7 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { ExactAlarmRow } from '../../schedule/components/ExactAlarmRow';
 import { useSyncStatus } from '../../sync-status/useSyncStatus';
 import { AppearanceControl } from '../components/AppearanceControl';
 import { useDisplayName } from '../displayName';
@@ -51,6 +53,7 @@ export function SettingsScreen({ navigation }) {
             subtitle={membership?.organization?.name}
             onPress={createOpener('Organization')}
           />
+          {hasExactAlarmSetting && <ExactAlarmRow />}
         </RowGroup>
         <SectionHeader title="Sync" />
         <RowGroup>

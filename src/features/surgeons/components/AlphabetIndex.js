@@ -32,7 +32,7 @@ export function AlphabetIndex({ onSelectLetter }) {
     <View style={styles.container}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label="A to Z index"
         aria-valuemin={0}

@@ -26,7 +26,8 @@ export class File {
     fakeDevice.files.set(this.uri, new Uint8Array());
   }
 
-  write(bytes, { append = false } = {}) {
+  write(content, { append = false, encoding } = {}) {
+    const bytes = Buffer.from(content, encoding);
     fakeDevice.files.set(
       this.uri,
       new Uint8Array(Buffer.concat(append ? [this.bytesSync(), bytes] : [bytes])),
@@ -36,6 +37,14 @@ export class File {
   bytesSync() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return fakeDevice.files.get(this.uri);
+  }
+
+  open() {
+    let offset = 0;
+    return {
+      readBytes: (length) => this.bytesSync().slice(offset, (offset += length)),
+      close: jest.fn(),
+    };
   }
 
   async bytes() {
@@ -77,6 +86,8 @@ export class Directory {
     this.list().forEach((file) => file.delete());
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   document: new Directory('file:///documents'),

@@ -9,8 +9,9 @@ export const getPermissionsAsync = async () => ({ granted: fakeDevice.permission
 export const requestPermissionsAsync = getPermissionsAsync;
 
 export async function scheduleNotificationAsync(request) {
-  if (request.trigger.date <= Date.now())
+  if (request.trigger.date <= Date.now()) {
     throw new Error(`trigger.date ${request.trigger.date} is in the past`);
+  }
   fakeDevice.scheduledNotifications.set(request.identifier, request);
 }
 

@@ -8,5 +8,5 @@ export async function printAsync({ html }) {
 export async function printToFileAsync({ html }) {
   const uri = 'file:///cache/Print/output.pdf';
   fakeDevice.files.set(uri, Buffer.from(html));
-  return { uri };
+  return { uri, base64: Buffer.from(html).toString('base64') };
 }

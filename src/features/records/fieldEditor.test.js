@@ -1,0 +1,50 @@
+import { createFieldEditor } from './fieldEditor';
+import { createOfflineStore } from '../../../tests/support/imports';
+import { buildCreateChanges, buildUpdateChanges } from '../../domain/changes';
+import { selectDraftCount } from '../../services/store/stateSelectors';
+
+const TARGET = { collection: 'journalNotes', recordId: 'note', field: 'title' };
+let store;
+let editor;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  store = createOfflineStore();
+  store.commitChanges(buildCreateChanges('journalNotes', 'note', { title: 'Heparin 5000' }));
+  editor = createFieldEditor(store, TARGET);
+  editor.handleFocus();
+});
+
+function receiveTitle(title) {
+  store.commitChanges(
+    buildUpdateChanges('journalNotes', store.getRecord('journalNotes', 'note'), { title }),
+  );
+  editor.followStore();
+}
+
+test('a focused field that was not typed in follows an incoming change', () => {
+  receiveTitle('Heparin 3000');
+
+  expect(editor.state.getState().edit).toBeNull();
+});
+
+test('a field follows an incoming change once typing has stopped for a minute', async () => {
+  editor.handleChangeText('Heparin 4000');
+  editor.saveText();
+  receiveTitle('Heparin 3000');
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(editor.state.getState().edit).toBeNull();
+});
+
+test('an editor leaves the draft of another editor alone', () => {
+  const otherEditor = createFieldEditor(store, TARGET);
+  editor.handleChangeText('x'.repeat(201));
+  editor.handleBlur();
+
+  otherEditor.handleChangeText('Heparin');
+  otherEditor.handleBlur();
+
+  expect(selectDraftCount(store.getState())).toBe(1);
+});
