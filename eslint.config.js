@@ -81,6 +81,9 @@ module.exports = defineConfig([
     files: ['*.config.js', '{benchmarks,dev,functions,plugins,scripts,tests}/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/support/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['tests/support/**', 'tests/phone/index.js'],
+    languageOptions: { globals: globals.jest },
+  },
   { files: ['**/*.test.js'], ...jestPlugin.configs['flat/recommended'] },
 ]);

@@ -17,7 +17,7 @@ function createPhoneProject(platform) {
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
+    testMatch: ['<rootDir>/tests/phone/index.js'],
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',
     resolver: '<rootDir>/tests/support/phone/resolver.js',

@@ -1,10 +1,20 @@
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import { useStore } from 'zustand';
 
+import { createPausableSubscription } from './store/pausableSubscription';
 import { selectIsCollectionComplete } from './store/stateSelectors';
 
 export const ServicesContext = createContext(null);
 export const SessionContext = createContext(null);
+const SubscribeContext = createContext(null);
 
 export function useServices() {
   return useContext(ServicesContext);
@@ -29,9 +39,23 @@ export function useLocalStore() {
   return useSession().store;
 }
 
+function useSubscribe() {
+  const store = useLocalStore();
+  return useContext(SubscribeContext) ?? store.subscribe;
+}
+
 /** Subscribes to a part of the local store. `selector` must return a stable value. */
 export function useLocalState(selector) {
-  return useStore(useLocalStore(), selector);
+  const { getState } = useLocalStore();
+  return useSyncExternalStore(useSubscribe(), () => selector(getState()));
+}
+
+/** While `isPaused`, changes to the local store do not re-render `children`. */
+export function PausableUpdates({ isPaused, children }) {
+  const subscribe = useSubscribe();
+  const subscription = useMemo(() => createPausableSubscription(subscribe), [subscribe]);
+  useLayoutEffect(() => subscription.setPaused(isPaused), [isPaused, subscription]);
+  return <SubscribeContext value={subscription.subscribe}>{children}</SubscribeContext>;
 }
 
 /** Returns a Map from id to record, deleted records included. */

@@ -120,6 +120,19 @@ test.describe('at a phone’s width', () => {
     await expect(page.getByText('Dr. Tname')).toBeInViewport();
   });
 
+  test('a list behind an open screen stays virtualized', async ({ page }) => {
+    const surgeons = Array.from({ length: 200 }, (_, index) => ({
+      id: `s${index}`,
+      lastName: `Name${index}`,
+    }));
+    await openSignedIn(page, { surgeons });
+
+    await page.getByText('Dr. Name0').click();
+    await getButton(page, 'Edit').hover();
+
+    expect(await page.getByText(/^Dr. Name/).count()).toBeLessThan(50);
+  });
+
   test('a search result opens its card at the matching section', async ({ page }) => {
     await openSignedIn(
       page,

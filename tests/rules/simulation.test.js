@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { getAdminClient } from '../../dev/seed/adminClient.mjs';
+import { updateSyncedRecord } from '../../functions/src/syncedRecords';
 import { decodeDocument } from '../../src/services/firebase/documentCodec';
 import { createFirestoreGateway } from '../../src/services/firebase/firestoreGateway';
 import { connectAs, createClient } from '../support/rules';
@@ -11,6 +13,8 @@ function connectToEmulator({ firestore, uid }) {
   return {
     // Each process needs its own SDK instance: one instance shows its pending writes to all readers.
     openConnection: () => createFirestoreGateway(connectAs(uid), uid),
+    updateAsFunction: (collection, recordId, getValues) =>
+      updateSyncedRecord(getAdminClient().firestore.doc(`${collection}/${recordId}`), getValues),
     async listRecords(collection) {
       const snapshot = await firestore
         .collection(collection)

@@ -19,9 +19,10 @@ const RELEASE_PATTERN =
 const RELEASE_MONTHS = { january: '01', april: '04', july: '07', october: '10' };
 const MAX_DESCRIPTION_LENGTH = 200;
 
-/** Returns the non-blank rows as `{ rowNumber, cells }`. The cell after "HCPCS" gives the delimiter. */
+/** Returns the non-blank rows as `{ rowNumber, cells }`. The header row gives the delimiter. */
 function parseRows(text) {
-  const delimiter = text.match(/HCPCS"? *([,;\t|])/i)?.[1];
+  const headerLine = text.split(/[\r\n]/).find((line) => /\bHCPCS\b/i.test(line));
+  const delimiter = headerLine?.match(/[,;\t|]/)?.[0];
   if (!delimiter) {
     throw new OperatorError(
       'This is not a PPRRVU file in UTF-8 CSV format: it has no HCPCS column.',

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { SessionTasks } from '../SessionTasks';
 import { linking } from './linking';
@@ -11,10 +12,14 @@ import { TabNavigator } from './TabNavigator';
 import { joinDetails } from '../../domain/text';
 import { resetPageLocation } from '../../services/device/pageLocation';
 import { useSignOutListener } from '../../services/hooks';
-import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
 import { useTheme } from '../../shared/theme';
 
 const Stack = createNativeStackNavigator();
+// On the portal, ScreenSurface hides covered screens in place of the navigator.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 const DOCUMENT_TITLE = { formatter: (options) => joinDetails(options?.title, 'Scrubfolio') };
 
 function useNavigationTheme() {
@@ -30,7 +35,6 @@ function useNavigationTheme() {
 }
 
 export function AppNavigator() {
-  const isWideLayout = useIsWideLayout();
   const navigationTheme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
   useSignOutListener(resetPageLocation);
@@ -43,18 +47,13 @@ export function AppNavigator() {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         layout={(props) => <NavigatorLayout {...props} />}
         screenLayout={(props) => <ScreenLayout {...props} />}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {STACK_ROUTES.map(({ name, component, isDialog }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ presentation: isDialog && isWideLayout ? 'transparentModal' : 'card' }}
-          />
+        {STACK_ROUTES.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
       {isReady && <SessionTasks />}

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { Modal, View } from 'react-native';
 
 import { getRouteDefinition } from './routes';
+import { ScreenSurface } from './ScreenSurface';
 import { IsDialogOpenContext } from '../../shared/dialogs/DialogProvider';
 import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
@@ -19,10 +20,12 @@ export function ScreenLayout({ route, navigation, options, children }) {
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
   const isCoveredByDialog = useContext(IsDialogOpenContext);
-  const isNearTop = useNavigationState((state) =>
-    state.routes.slice(-MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === route.key),
-  );
-  if (isWideLayout && !isNearTop) return null;
+  const coveringScreenCount = useNavigationState(({ routes }) => {
+    const laterRoutes = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
+    return laterRoutes.filter(({ name }) => !(isWideLayout && getRouteDefinition(name)?.isDialog))
+      .length;
+  });
+  if (isWideLayout && coveringScreenCount >= MAX_MOUNTED_SCREEN_COUNT) return null;
 
   const { isDialog, isFullScreen } = getRouteDefinition(route.name) ?? {};
   const hasAddButton = route.name === 'Tabs' && !isWideLayout;
@@ -50,10 +53,10 @@ export function ScreenLayout({ route, navigation, options, children }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <ScreenSurface isCovered={coveringScreenCount > 0}>
       {children}
       {toast}
-    </View>
+    </ScreenSurface>
   );
 }
 

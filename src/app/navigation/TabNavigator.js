@@ -1,25 +1,36 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 
 import { TABS } from './routes';
+import { ScreenSurface } from './ScreenSurface';
 import { TabBar } from './TabBar';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
 
 const Tab = createBottomTabNavigator();
 
-/** On the wide portal, NavigatorLayout shows the tab's list and this navigator only its hint. */
+function TabLayout({ route, children }) {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  return <ScreenSurface isCovered={!isSelected}>{children}</ScreenSurface>;
+}
+
+/** On the wide portal, NavigatorLayout shows the tab's list, and the tab itself only a hint. */
+function TabContent({ route }) {
+  const { icon, hint, component: ListScreen } = TABS.find(({ name }) => name === route.name);
+  return useIsWideLayout() ? <EmptyState icon={icon} {...hint} /> : <ListScreen />;
+}
+
 export function TabNavigator() {
   const isWideLayout = useIsWideLayout();
   return (
     <Tab.Navigator
       backBehavior={isWideLayout ? 'none' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <TabLayout {...props} />}
       tabBar={(props) => !isWideLayout && <TabBar {...props} />}
     >
-      {TABS.map(({ name, icon, hint, component: ListScreen }) => (
-        <Tab.Screen key={name} name={name} options={{ title: name }}>
-          {() => (isWideLayout ? <EmptyState icon={icon} {...hint} /> : <ListScreen />)}
-        </Tab.Screen>
+      {TABS.map(({ name }) => (
+        <Tab.Screen key={name} name={name} component={TabContent} options={{ title: name }} />
       ))}
     </Tab.Navigator>
   );

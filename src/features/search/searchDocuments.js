@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { parseQuery } from './tokenizer';
 import { getFieldValue } from '../../domain/changes';
 import { COLLECTIONS } from '../../domain/collections';
@@ -33,16 +35,20 @@ function createLiteralMatcher(literal, collection) {
 /** Returns the records of `documents`, those whose title has more of `terms` first. */
 function rankByTitle(documents, terms) {
   const recordsByMissCount = Array.from({ length: terms.length + 1 }, () => []);
-  for (const { record, titleTokens } of documents) {
-    const missCount = terms.filter(({ needle }) => !titleTokens.includes(needle)).length;
+  documents.forEach(({ record, titleTokens }) => {
+    const missCount = terms.reduce(
+      (count, { needle }) => (titleTokens.includes(needle) ? count : count + 1),
+      0,
+    );
     recordsByMissCount[missCount].push(record);
-  }
+  });
   return [].concat(...recordsByMissCount);
 }
 
 /** Returns one `{ collection, records }` for each collection that has a match for `query`. */
 export function searchDocuments(documentsByCollection, query) {
-  const terms = parseQuery(query);
+  // The longest term usually rules out the most documents, so it goes first.
+  const terms = sortBy(parseQuery(query), ({ needle }) => -needle.length);
   const termMatchers = terms.map((term) => createTermMatcher(term, documentsByCollection));
 
   return Object.entries(documentsByCollection)

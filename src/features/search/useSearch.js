@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { MIN_QUERY_LENGTH, searchDocuments } from './searchDocuments';
@@ -13,10 +12,9 @@ const SUGGESTION_DELAY_MS = 250;
 /** One index per local store, so it outlives the screen and never mixes two accounts. */
 const getSearchIndex = memoizeByIdentity(() => createSearchIndex());
 
-/** Indexes only while Search is in front. Returns null until the first pass is complete. */
+/** Returns null until the first pass is complete. */
 function useDocuments(searchIndex) {
-  const isFocused = useIsFocused();
-  const records = useLocalState((state) => (isFocused ? state.records : null));
+  const records = useLocalState((state) => state.records);
   const [documents, setDocuments] = useState(null);
 
   useEffect(() => {

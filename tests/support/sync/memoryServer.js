@@ -1,3 +1,4 @@
+import { buildServerUpdate } from '../../../functions/src/serverUpdate';
 import { getRecordKey } from '../../../src/domain/collections';
 
 /**
@@ -10,10 +11,17 @@ export function createMemoryServer({ isVersionChecked = true } = {}) {
   const getWriteKey = ({ collection, record }) => getRecordKey({ collection, recordId: record.id });
 
   function isWriteAllowed(write) {
+    if (write.record.purgedAt && !write.record.deleted) return false;
     const expectedVersion = (documents.get(getWriteKey(write))?.record.version ?? 0) + 1;
     return (
       (!isVersionChecked || write.record.version === expectedVersion) && !server.shouldRefuse(write)
     );
+  }
+
+  function storeDocument({ collection, record }) {
+    const document = { collection, record: { ...record, syncedAt: Date.now() } };
+    documents.set(getWriteKey(document), document);
+    listeners.forEach((listener) => listener(document));
   }
 
   const server = {
@@ -32,15 +40,19 @@ export function createMemoryServer({ isVersionChecked = true } = {}) {
 
     commitWrites(writes) {
       if (!writes.every(isWriteAllowed)) return { isAccepted: false };
-      for (const write of writes) {
-        const document = {
-          collection: write.collection,
-          record: { ...write.record, syncedAt: Date.now() },
-        };
-        documents.set(getWriteKey(write), document);
-        listeners.forEach((listener) => listener(document));
-      }
+      writes.forEach(storeDocument);
       return { isAccepted: true };
+    },
+
+    updateAsFunction(collection, recordId, getValues) {
+      const record = server.readRecord(collection, recordId);
+      const values = getValues(record);
+      if (values) {
+        storeDocument({
+          collection,
+          record: { ...record, ...buildServerUpdate(record, values, Date.now()) },
+        });
+      }
     },
 
     subscribeToRecords(collection, { syncedAfter, onRecords }) {

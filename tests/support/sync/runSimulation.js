@@ -15,9 +15,18 @@ async function readServerRecords(server) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
+/** The rules refuse to restore a purged record, so its user discards that change in Settings. */
+function discardImpossibleRestores({ store }) {
+  const isImpossible = ({ collection, recordId, field, value }) =>
+    field === 'deleted' && !value && store.getRecord(collection, recordId).purgedAt;
+  const mutations = store.getState().mutations.filter(({ changes }) => changes.some(isImpossible));
+  store.removeMutations(mutations.map(({ id }) => id));
+}
+
 async function waitForConvergence({ server, devices, advanceTime }) {
   for (let pollCount = 0; pollCount < MAX_CONVERGENCE_POLL_COUNT; pollCount += 1) {
     await advanceTime(CONVERGENCE_POLL_MS);
+    devices.forEach(discardImpossibleRestores);
     const areQueuesEmpty = devices.every(({ store }) => store.getState().mutations.length === 0);
     if (areQueuesEmpty && findDivergences(devices, await readServerRecords(server)).length === 0) {
       return [];
@@ -53,7 +62,15 @@ export async function runSimulation({ server, ownerId, steps, advanceTime }) {
       }),
     ),
   );
-  const context = { server, devices, advanceTime, createId, edits: [], editors: new Map() };
+  const context = {
+    server,
+    devices,
+    advanceTime,
+    createId,
+    edits: [],
+    exportTexts: [],
+    editors: new Map(),
+  };
 
   devices[0].store.commitChanges(buildInitialChanges(createId));
   await waitForConvergence(context);

@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { buildCreateChanges, getFieldValue } from '../../../src/domain/changes';
 import { buildCloneProcedureChanges } from '../../../src/domain/cloning';
 import { buildDeleteChanges, buildRestoreChanges } from '../../../src/domain/deletion';
+import { buildExport } from '../../../src/domain/exportFormat';
 import { buildLinkChanges, buildUnlinkChanges } from '../../../src/domain/links';
+import { planBackupImport } from '../../../src/features/data-import/backup/planBackupImport';
+import { readJsonBackup } from '../../../src/features/data-import/backup/readBackup';
 
 const INITIAL_VALUES = {
   surgeons: { lastName: 'Ortiz' },
@@ -90,6 +93,44 @@ function cloneCard({ device, createId }, { firstIndex }) {
   );
 }
 
+function exportData({ device, exportTexts }) {
+  const { ownerId, getState } = device.store;
+  exportTexts.push(
+    JSON.stringify(buildExport({ account: { id: ownerId }, records: getState().records, now: 0 })),
+  );
+}
+
+/** Imports an export that any device made earlier. */
+async function importData({ device: { store }, exportTexts }, { firstIndex }) {
+  if (exportTexts.length === 0) return;
+  const backup = readJsonBackup(Buffer.from(pickItem(exportTexts, firstIndex)));
+  const { items } = await planBackupImport(backup, {
+    records: store.getState().records,
+    ownerId: store.ownerId,
+  });
+  store.commitMutations(items.map(({ changes }) => changes));
+}
+
+async function finishUpload({ server }, { firstIndex }) {
+  const { id } = pickItem(await server.listRecords('photos'), firstIndex);
+  await server.updateAsFunction('photos', id, () => ({ uploadState: 'done' }));
+}
+
+/** Does what the purge and reduction jobs do to a photo or a note that is still deleted. */
+async function purgeRecord({ server }, { firstIndex, secondIndex }) {
+  const [collection, values] = pickItem(
+    [
+      ['photos', { storageKey: '' }],
+      ['journalNotes', { body: '' }],
+    ],
+    firstIndex,
+  );
+  const { id } = pickItem(await server.listRecords(collection), secondIndex);
+  await server.updateAsFunction(collection, id, ({ deleted }) =>
+    deleted ? { ...values, purgedAt: Date.now() } : null,
+  );
+}
+
 function createFaultToggle(faultName) {
   return ({ device }) => Object.assign(device.faults, { [faultName]: !device.faults[faultName] });
 }
@@ -106,6 +147,10 @@ export const STEPS = {
   toggleDeletion: [toggleDeletion, 3],
   createRecord: [createRecord, 1],
   cloneCard: [cloneCard, 1],
+  exportData: [exportData, 1],
+  importData: [importData, 1],
+  finishUpload: [finishUpload, 1],
+  purgeRecord: [purgeRecord, 1],
   toggleNetwork: [createFaultToggle('isOffline'), 3],
   toggleRefusal: [createFaultToggle('isRefused'), 1],
   toggleFullDisk: [createFaultToggle('isDiskFull'), 1],

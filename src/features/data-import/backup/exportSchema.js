@@ -20,7 +20,7 @@ const createInteger = (minimum, maximum) => z.number().int().min(minimum).max(ma
 
 const id = z.string().regex(/^[\w-]{1,200}$/);
 const optionalId = z.nullable(id);
-const time = z.string().datetime().transform(Date.parse);
+const time = z.string().datetime({ offset: true }).transform(Date.parse);
 const requiredName = createText(MAX_TITLE_LENGTH).min(1);
 const shortText = createText(MAX_SHORT_TEXT_LENGTH);
 const code = z.string().regex(CODE_PATTERN);

@@ -75,7 +75,10 @@ function classifyLine(line, position) {
 
 /** Sorts pasted notes into `{ title, sections, gloveSize }`. */
 export function parseNotes(pastedText) {
-  const lines = pastedText.trim().split(/\r\n|[\r\n\u2028\u2029]/);
+  const lines = pastedText
+    .trim()
+    .split(/\r\n|[\r\n\u2028\u2029]/)
+    .map((line) => line.trimEnd());
   const hasTitle =
     lines[0].length <= MAX_TITLE_LENGTH && !classifyLine(lines[0], 'free').sectionKey;
   const gloveSize = lines.join('\n').match(GLOVES_PATTERN)?.[1].trim() ?? '';

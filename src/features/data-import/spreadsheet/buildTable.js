@@ -6,10 +6,15 @@ import { formatNumber } from '../../../domain/text';
 import { ImportError } from '../importError';
 import { findColumnTarget, IDENTIFYING_TARGETS } from './columns';
 
+const SEPARATOR_PATTERN = /^[-=_*`~]*$/;
 const MAX_TITLE_CELL_COUNT = 2;
 const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 export const HEADER_SEARCH_ROW_COUNT = 30;
+
+function isTotalRow(cells) {
+  return /^(?:grand )?totals?:?$/i.test(cells.find(Boolean));
+}
 
 /** Rates `cells` as a header: by known names if one is a surgeon or procedure, then by filled cells. */
 export function rateHeader(cells) {
@@ -26,12 +31,13 @@ export function buildTable(grid) {
       rowNumber: rowIndex + 1,
       cells: cells.map((cell) => cell.trim().normalize()),
     }))
-    .filter(({ cells }) => cells.some(Boolean));
+    .filter(({ cells }) => cells.some((cell) => !SEPARATOR_PATTERN.test(cell)));
   const headerRow = maxBy(filledRows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
     rateHeader(cells),
   );
   const rows = filledRows.filter(
-    ({ rowNumber, cells }) => rowNumber > headerRow.rowNumber && !isEqual(cells, headerRow.cells),
+    ({ rowNumber, cells }) =>
+      rowNumber > headerRow.rowNumber && !isEqual(cells, headerRow.cells) && !isTotalRow(cells),
   );
   if (rows.length === 0) throw new ImportError('This file has no rows below its column names.');
   if (rows.length > MAX_ROW_COUNT) {

@@ -25,9 +25,8 @@ function buildLine({ target, header, text }, category) {
 }
 
 function formatItemDetail(cell) {
-  return cell.target === 'quantity' && /^\d+$/.test(cell.text)
-    ? `x${cell.text}`
-    : `(${formatLabelledCell(cell)})`;
+  const isCount = cell.target === 'quantity' && /^\d+(?:\.00?)?$/.test(cell.text);
+  return isCount ? `x${Number(cell.text)}` : `(${formatLabelledCell(cell)})`;
 }
 
 export function isContentCell({ target }) {

@@ -52,7 +52,8 @@ function mergeCard(values, { title, code, lines }) {
   );
 }
 
-const getCardKey = (surgeonId, title) => `card/${surgeonId}/${normalizeText(title)}`;
+const getCardKey = (surgeonId, title) =>
+  `card/${surgeonId}/${normalizeText(title).replace(/\.$/, '')}`;
 
 /** Groups parsed rows into `surgeons` and `cards`: Maps from record id to field values. */
 export function createRowMerger({ records, ownerId }) {

@@ -14,6 +14,14 @@ function parseValues(schema, values) {
   return data;
 }
 
+/** Undoes number formatting: "27,447.0", and the dropped zeros of anesthesia codes such as 00100. */
+function unformatCode(text) {
+  return text
+    .replace(/\.0{1,2}$/, '')
+    .replace(/^(\d\d)[,.\s](\d{3})$/, '$1$2')
+    .replace(/^1?\d{3}$/, (digits) => digits.padStart(5, '0'));
+}
+
 function parseSurgeon(getText, extraPreferences) {
   const values = Object.fromEntries(SURGEON_FIELDS.map((field) => [field, getText(field)]));
   const fullName = getText('surgeonName');
@@ -57,8 +65,7 @@ export function parseRow({ cells, hasRowPerItem }) {
     return { surgeon, card: null };
   }
 
-  // Spreadsheets drop the leading zeros of the anesthesia codes, 00100 to 01999.
-  const code = getText('code').replace(/^1?\d{3}$/, (digits) => digits.padStart(5, '0'));
+  const code = unformatCode(getText('code'));
   const card = parseValues(procedureSchema, { title, code, surgeonIds: [] });
   return {
     surgeon: parseSurgeon(getText, []),

@@ -47,6 +47,8 @@ test.each([
   ['tabs', CARD_CSV.replaceAll(',', '\t')],
   ['a byte order mark and CRLF', `\uFEFF${CARD_CSV.replaceAll('\n', '\r\n')}`],
   ['title and blank rows', `Surgeons\nMy cards, 2026\n\n${CARD_CSV.replaceAll(',', ';')}\n;;;\n`],
+  ['a rule and a total row', `${CARD_CSV}\n---\nTotal,1`],
+  ['a code formatted as a number', CARD_CSV.replace('27447', '"27,447.0"')],
   ['upper-case headers', CARD_CSV.replace(/^.*/, (header) => header.toUpperCase())],
 ])('a row per card is imported from %s', async (_name, text) => {
   await importCsv(text);
