@@ -1,5 +1,5 @@
-import { usePickedImageRecovery } from '../features/photos/useAddPhotos';
 import { usePhotoTransfers } from '../features/photos/usePhotoTransfers';
+import { usePickedImageRecovery } from '../features/photos/usePickedImageRecovery';
 import { useScheduleDeviceSync } from '../features/schedule/useScheduleDeviceSync';
 import { useDisplayNameSync } from '../features/settings/displayName';
 import { useLocalState } from '../services/hooks';

@@ -1,7 +1,11 @@
-const OUTDATED_AFTER_MS = 90 * 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { buildUpdateChanges } from './changes.js';
+
+const OUTDATED_AFTER_MS = 90 * millisecondsInDay;
 
 /** The values that a procedure takes whenever its code changes. */
-export const UNCHECKED_VALUES = {
+const UNCHECKED_VALUES = {
   payability: 'unknown',
   payabilityCheckedAt: null,
   payabilityResult: null,
@@ -19,6 +23,13 @@ export function getPayabilityResult({ code, payabilityResult }) {
 export function getPayabilityState(procedure) {
   if (procedure.code !== null && procedure.payability === 'error') return 'error';
   return getPayabilityResult(procedure)?.state ?? 'unknown';
+}
+
+/** Builds the changes that clear the result when the code of `procedure` is about to become `code`. */
+export function buildResultResetChanges(procedure, code) {
+  return code === procedure.code
+    ? []
+    : buildUpdateChanges('procedures', procedure, UNCHECKED_VALUES);
 }
 
 export function isResultOutdated(result, now) {

@@ -1,20 +1,11 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { createPausableSubscription } from './store/pausableSubscription';
 import { selectIsCollectionComplete } from './store/stateSelectors';
 
 export const ServicesContext = createContext(null);
 export const SessionContext = createContext(null);
-const SubscribeContext = createContext(null);
+export const SubscribeContext = createContext(null);
 
 export function useServices() {
   return useContext(ServicesContext);
@@ -39,7 +30,7 @@ export function useLocalStore() {
   return useSession().store;
 }
 
-function useSubscribe() {
+export function useSubscribe() {
   const store = useLocalStore();
   return useContext(SubscribeContext) ?? store.subscribe;
 }
@@ -48,14 +39,6 @@ function useSubscribe() {
 export function useLocalState(selector) {
   const { getState } = useLocalStore();
   return useSyncExternalStore(useSubscribe(), () => selector(getState()));
-}
-
-/** While `isPaused`, changes to the local store do not re-render `children`. */
-export function PausableUpdates({ isPaused, children }) {
-  const subscribe = useSubscribe();
-  const subscription = useMemo(() => createPausableSubscription(subscribe), [subscribe]);
-  useLayoutEffect(() => subscription.setPaused(isPaused), [isPaused, subscription]);
-  return <SubscribeContext value={subscription.subscribe}>{children}</SubscribeContext>;
 }
 
 /** Returns a Map from id to record, deleted records included. */

@@ -29,8 +29,11 @@ describe('with one line checked', () => {
     await pressButton('Yes, it’s still right');
   }
 
-  test('the checklist shows progress and has given a haptic', () => {
+  test('the checklist shows progress', () => {
     expect(screen.getByText('1 of 3')).toBeVisible();
+  });
+
+  test('the phone has given a haptic', () => {
     expect(fakeDevice.hapticCount).toBe(1);
   });
 

@@ -6,6 +6,7 @@ import {
   findHeading,
   HIP_CARD,
   KNEE_CARD,
+  KNEE_CASE,
   launchSignedIn,
   ORTIZ,
   pressButton,
@@ -99,6 +100,22 @@ test('a shared card can be split off for one of its surgeons', async () => {
     ({ surgeonIds }) => surgeonIds,
   );
   expect(surgeonIdLists.sort()).toEqual([[account.getId('chen')], [account.getId('ortiz')]]);
+});
+
+test('splitting a card off moves that surgeon’s upcoming case to the copy', async () => {
+  const procedures = [{ ...KNEE_CARD, surgeonIds: ['ortiz', 'chen'] }];
+  const account = await launchSignedIn(
+    { ...RECORDS, procedures, appointments: [KNEE_CASE] },
+    'procedures/:knee',
+  );
+
+  await pressButton('Make a separate card for one');
+  await pressButton(/Dr. Lena Ortiz/);
+  await screen.findByText(/This is the copy/);
+  await waitUntilSynced();
+
+  const [copyId] = (await account.readRecord('surgeons', 'ortiz')).procedureIds;
+  expect(await account.readRecord('appointments', 'case')).toMatchObject({ procedureId: copyId });
 });
 
 test('the screen stays awake only while the card is in front', async () => {

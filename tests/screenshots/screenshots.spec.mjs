@@ -1,5 +1,5 @@
 import { test } from '../support/portal/index.mjs';
-import { TOURS } from '../support/portal/tour.mjs';
+import { SCREEN_SCENARIOS } from '../support/portal/screenScenarios.mjs';
 
 const LAYOUTS = [
   [320, 640, 'light'],
@@ -21,11 +21,11 @@ for (const [width, height, colorScheme] of LAYOUTS) {
   test.describe(`${width} wide, ${colorScheme}`, () => {
     test.use({ viewport: { width, height }, colorScheme });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`captures ${tourName}`, async ({ page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
+      test(`captures ${scenarioName}`, async ({ page }) => {
         test.slow();
 
-        await runTour(page, async (screenName) => {
+        await runScenario(page, async (screenName) => {
           await page.mouse.move(0, 0);
           await page.waitForFunction(arePhotosLoaded);
           await page.screenshot({

@@ -54,5 +54,7 @@ export async function createCaller(records, email) {
 /** Resolves to "ok" or the refusal reason for each of `calls`. */
 export async function collectOutcomes(calls) {
   const results = await Promise.allSettled(calls);
-  return results.map((result) => (result.status === 'fulfilled' ? 'ok' : result.reason.reason));
+  return results.map((result) =>
+    result.status === 'fulfilled' ? 'ok' : (result.reason.details ?? result.reason).reason,
+  );
 }

@@ -20,7 +20,7 @@ export function readFileContent(name, content) {
   return readImportFile({ name, size: bytes.length, loadBytes: async () => bytes });
 }
 
-export async function planFileImport(store, name, content) {
+async function planFileImport(store, name, content) {
   const { sheets, backup } = await readFileContent(name, content);
   const context = { records: store.getState().records, ownerId: store.ownerId };
   if (backup) return planBackupImport(backup, context);

@@ -1,23 +1,13 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { findActiveSection } from './findActiveSection';
+import { ListPane } from './ListPane';
 import { TABS } from './routes';
 import { Sidebar } from './Sidebar';
 import { SelectedIdsContext } from '../../shared/components/ActionRow';
 import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
 import { createThemedStyles } from '../../shared/theme';
-
-const ListPane = memo(function ListPane({ section }) {
-  const styles = useStyles();
-  const tab = TABS.find(({ name }) => name === section);
-  if (!tab) return null;
-  return (
-    <View style={styles.listPane}>
-      <tab.component />
-    </View>
-  );
-});
 
 /** Puts the wide portal's sidebar and list beside the stack, which is `children`. */
 export function NavigatorLayout({ state, children }) {
@@ -32,7 +22,7 @@ export function NavigatorLayout({ state, children }) {
       <View role="main" style={styles.row}>
         {isWideLayout && (
           <SelectedIdsContext value={selectedIds}>
-            <ListPane section={section} />
+            {TABS.some(({ name }) => name === section) && <ListPane section={section} />}
           </SelectedIdsContext>
         )}
         <View style={styles.detailPane}>{children}</View>
@@ -43,12 +33,5 @@ export function NavigatorLayout({ state, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  listPane: {
-    width: '35%',
-    minWidth: 360,
-    maxWidth: 440,
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
-  },
   detailPane: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { Modal, View } from 'react-native';
 
 import { getRouteDefinition } from './routes';
@@ -19,6 +19,8 @@ export function ScreenLayout({ route, navigation, options, children }) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
+  // Changing the frame on a resize would remount the screen.
+  const [wasOpenedWide] = useState(isWideLayout);
   const isCoveredByDialog = useContext(IsDialogOpenContext);
   const coveringScreenCount = useNavigationState(({ routes }) => {
     const laterRoutes = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
@@ -35,7 +37,7 @@ export function ScreenLayout({ route, navigation, options, children }) {
     />
   );
 
-  if (isWideLayout && isDialog) {
+  if (wasOpenedWide && isDialog) {
     return (
       <Modal
         transparent
@@ -66,7 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     flexShrink: 1,
     alignSelf: 'center',
-    width: 640,
+    width: '100%',
+    maxWidth: 640,
     minHeight: 420,
     marginVertical: spacing.xxl,
     overflow: 'hidden',

@@ -1,6 +1,6 @@
 import { Platform, View } from 'react-native';
 
-import { PausableUpdates } from '../../services/hooks';
+import { PausableUpdates } from '../../services/store/PausableUpdates';
 import { createThemedStyles } from '../../shared/theme';
 
 /** A screen's opaque background. While `isCovered`, the screen is neither updated nor drawn. */

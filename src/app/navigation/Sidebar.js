@@ -1,7 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 
 import { TABS } from './routes';
@@ -15,10 +15,13 @@ import { Touchable } from '../../shared/components/Touchable';
 import { useKeyboardShortcut } from '../../shared/hooks/useKeyboardShortcut';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
 
-/** Pushing, even for a tab, keeps the stack in step with the browser's history. */
+/** Pushing, even for a tab, keeps the stack synchronized with the browser's history. */
 function usePushRoute() {
-  const navigation = useNavigation();
-  return (routeName, params) => navigation.dispatch(StackActions.push(routeName, params));
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  return function pushRoute(routeName, params) {
+    if (rootNavigation.getCurrentRoute().name === (params?.screen ?? routeName)) return;
+    rootNavigation.dispatch(StackActions.push(routeName, params));
+  };
 }
 
 function SidebarItem({ label, icon, routeName, params, isActive = false, variant = 'rowTitle' }) {

@@ -43,6 +43,7 @@ export function useChecklist(procedure, appointmentId) {
       () => buildChecklist(procedure.sections, baseline),
       [procedure.sections, baseline],
     ),
+    caseId,
     checkedIds,
     resetChecks: () => saveCase({ checkedIds: [] }),
     markFinished: () =>

@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import sortBy from 'lodash/sortBy';
 
 import { selectProcedurePhotos } from '../../domain/photos';
 import { formatCount } from '../../domain/text';
 
-const RETENTION_MS = 30 * 86_400_000;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 export function selectRecentlyDeleted(collection, now) {
   const restorableRecords = [...collection.values()].filter(

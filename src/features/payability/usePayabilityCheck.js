@@ -2,7 +2,7 @@ import without from 'lodash/without';
 import { create } from 'zustand';
 
 import { buildUpdateChanges } from '../../domain/changes';
-import { getPayabilityState, UNCHECKED_VALUES } from '../../domain/payability';
+import { getPayabilityState } from '../../domain/payability';
 import { useLocalStore, useServices } from '../../services/hooks';
 
 const CHECK_TIMEOUT_MS = 9_000;
@@ -16,13 +16,6 @@ export function usePayabilityState(procedure) {
     checkKeys.includes(getCheckKey(procedure)),
   );
   return isChecking ? 'checking' : getPayabilityState(procedure);
-}
-
-/** Builds the changes that clear the result when the code of `procedure` is about to become `code`. */
-export function buildResultResetChanges(procedure, code) {
-  return code === procedure.code
-    ? []
-    : buildUpdateChanges('procedures', procedure, UNCHECKED_VALUES);
 }
 
 /** Returns `checkPayability(procedureId)`, which checks that card's saved code and stores the outcome. */

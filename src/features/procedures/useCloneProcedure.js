@@ -7,8 +7,8 @@ import { useOpenRecord } from '../records/useOpenRecord';
 import { useTask } from '../records/useTask';
 
 /**
- * Returns `cloneProcedure(procedureId, { title, surgeonIds, extraChanges })`, which copies a card with its photos
- * and opens the copy. `extraChanges` commit in the same mutation.
+ * Returns `cloneProcedure(procedureId, { title, surgeonIds, buildExtraChanges })`, which copies a card with its photos
+ * and opens the copy. `buildExtraChanges(cloneId)` commits in the same mutation.
  */
 export function useCloneProcedure() {
   const session = useSession();
@@ -17,14 +17,14 @@ export function useCloneProcedure() {
   const openRecord = useOpenRecord();
   const showToast = useToast();
 
-  async function cloneProcedure(procedureId, { extraChanges = [], ...options } = {}) {
+  async function cloneProcedure(procedureId, { buildExtraChanges = () => [], ...options } = {}) {
     const cloneId = createRecordId();
     const photoChanges = await clonePhotos(session, procedureId, cloneId);
     const procedure = store.getRecord('procedures', procedureId);
     store.commitChanges([
       ...buildCloneProcedureChanges(procedure, cloneId, options),
       ...photoChanges,
-      ...extraChanges,
+      ...buildExtraChanges(cloneId),
     ]);
     openRecord('procedures', cloneId);
     showToast({ message: 'This is the copy. The original stays as it was.' });

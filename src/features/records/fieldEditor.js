@@ -79,25 +79,28 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
   }
 
   /** A caret left in the field must not keep another device's change off the screen. */
-  function followStore() {
+  function discardStaleEdit() {
     const { edit } = state.getState();
+    // Another editor of the same field may have resolved the draft.
+    hasDraft &&= draftName in store.getState().deviceValues;
     if (!edit || hasDraft || idleTimer !== null) return;
     const record = store.getRecord(collection, recordId);
     if (record && getFieldValue(record, field) !== edit.text) state.setState({ edit: null });
   }
 
-  function stopTyping() {
+  function finishEdit() {
     clearTimeout(idleTimer);
     idleTimer = null;
     saveText();
-    followStore();
+    discardStaleEdit();
   }
 
   return {
     state,
     maxLength,
+    draftName,
     saveText,
-    followStore,
+    discardStaleEdit,
 
     handleFocus() {
       state.setState({ isFocused: true, isSaved: false });
@@ -107,11 +110,11 @@ export function createFieldEditor(store, { collection, recordId, field, buildCre
       state.setState({ edit: { ...getOrStartEdit(), text }, isSaved: false });
       scheduleSave();
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(stopTyping, IDLE_DELAY_MS);
+      idleTimer = setTimeout(finishEdit, IDLE_DELAY_MS);
     },
 
     handleBlur() {
-      stopTyping();
+      finishEdit();
       state.setState(({ edit }) => ({ edit: hasDraft ? edit : null, isFocused: false }));
     },
   };

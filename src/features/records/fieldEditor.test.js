@@ -19,11 +19,17 @@ function receiveTitle(title) {
   store.commitChanges(
     buildUpdateChanges('journalNotes', store.getRecord('journalNotes', 'note'), { title }),
   );
-  editor.followStore();
+  editor.discardStaleEdit();
 }
 
-test('a focused field that was not typed in follows an incoming change', () => {
-  receiveTitle('Heparin 3000');
+test('an editor drops a draft that another editor has resolved', () => {
+  editor.handleChangeText('x'.repeat(201));
+  editor.handleBlur();
+  const otherEditor = createFieldEditor(store, TARGET);
+  otherEditor.handleChangeText('Heparin');
+  otherEditor.handleBlur();
+
+  editor.discardStaleEdit();
 
   expect(editor.state.getState().edit).toBeNull();
 });

@@ -21,8 +21,9 @@ export function useAutosavedField(target) {
     const record = state.records[target.collection].get(target.recordId);
     return record ? getFieldValue(record, target.field) : '';
   });
+  const hasStoredDraft = useLocalState((state) => editor.draftName in state.deviceValues);
 
-  useEffect(() => editor.followStore(), [editor, storedText]);
+  useEffect(() => editor.discardStaleEdit(), [editor, hasStoredDraft, storedText]);
   // React Native skips onBlur when an input unmounts or its screen is covered.
   useFocusEffect(useCallback(() => editor.handleBlur, [editor]));
   useBackgroundListener(editor.saveText);

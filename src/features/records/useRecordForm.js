@@ -5,6 +5,7 @@ import pickBy from 'lodash/pickBy';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { rebaseFormDraft } from './rebaseFormDraft';
 import { useFormDraft } from './useFormDraft';
 import { useDialog } from '../../shared/dialogs/useDialog';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
@@ -18,7 +19,10 @@ export function useRecordForm({ formId, record, schema, initialValues, onSave })
   const navigation = useNavigation();
   const dialog = useDialog();
   const { initialDraft, saveDraft, removeDraft } = useFormDraft(formId);
-  const [base] = useState(initialDraft?.base ?? { record, values: initialValues });
+  const [{ base, values: draftValues }] = useState(() => {
+    const currentBase = { record, values: initialValues };
+    return initialDraft ? rebaseFormDraft(initialDraft, currentBase) : { base: currentBase };
+  });
   const { control, formState, getValues, handleSubmit, reset, setFocus, setValue, subscribe } =
     useForm({
       resolver: standardSchemaResolver(schema),
@@ -27,8 +31,8 @@ export function useRecordForm({ formId, record, schema, initialValues, onSave })
   const isSavedRef = useRef(false);
 
   useEffect(() => {
-    if (initialDraft) reset(initialDraft.values, { keepDefaultValues: true });
-  }, [initialDraft, reset]);
+    if (draftValues) reset(draftValues, { keepDefaultValues: true });
+  }, [draftValues, reset]);
 
   useEffect(() => {
     function handleValuesChange({ values }) {

@@ -43,7 +43,7 @@ function startDeviceSync(store) {
   };
 }
 
-/** On a phone, keeps reminders and exported calendar events in step with the appointments. */
+/** On a phone, keeps reminders and exported calendar events synchronized with the appointments. */
 export function useScheduleDeviceSync() {
   const store = useLocalStore();
   const openRecord = useOpenRecord();

@@ -18,7 +18,6 @@ function useDocuments(searchIndex) {
   const [documents, setDocuments] = useState(null);
 
   useEffect(() => {
-    if (!records) return undefined;
     let isCurrent = true;
     searchIndex
       .indexRecords(records)

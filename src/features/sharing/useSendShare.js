@@ -1,6 +1,6 @@
 import { renderPrintPage } from './renderPrintPage';
 import { formatShareText, formatSmsText } from './shareText';
-import { useSharedPhotos } from './useSharedPhotos';
+import { listSharedPhotos, useSharedPhotos } from './useSharedPhotos';
 import { buildFileName } from '../../domain/fileName';
 import { copyText } from '../../services/device/clipboard';
 import { canAttachFiles, composeEmail, composeSms } from '../../services/device/composers';
@@ -34,10 +34,10 @@ export function useSendShare(content) {
   const { isRunning, runTask } = useTask('Couldn’t open the message');
   const subject = `Preference card: ${content.title}`;
 
-  async function copyAndConfirm(text) {
+  async function copyAndConfirm(text, confirmation = 'Text copied') {
     const isCopied = await copyText(text);
     showToast({
-      message: isCopied ? 'Text copied' : 'Couldn’t copy. Open Preview and select the text there.',
+      message: isCopied ? confirmation : 'Couldn’t copy. Open Preview and select the text there.',
     });
   }
 
@@ -76,6 +76,10 @@ export function useSendShare(content) {
   return {
     isSending: isRunning,
     sendShare: (channel) => runTask(() => sendThroughChannel(channel)),
-    copyShare: () => copyAndConfirm(formatShareText(content)),
+    copyShare: () =>
+      copyAndConfirm(
+        formatShareText(content),
+        listSharedPhotos(content).length > 0 ? 'Text copied, without the photos' : undefined,
+      ),
   };
 }

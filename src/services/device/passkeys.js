@@ -10,7 +10,7 @@ export const PASSKEY_NAME = Platform.select({
   web: 'Web browser',
 });
 
-export class PasskeyError extends Error {
+class PasskeyError extends Error {
   reason = 'passkey-failed';
 }
 

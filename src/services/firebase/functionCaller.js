@@ -7,7 +7,7 @@ const DEFAULT_TIMEOUT_MS = 30_000;
  * A failed function call. `reason` is the code that the function refused with, or "unreachable" if
  * it gave none. `details` holds the other values that it sent.
  */
-export class FunctionCallError extends Error {
+class FunctionCallError extends Error {
   constructor(functionName, cause) {
     const { reason = 'unreachable', ...details } = cause.details ?? {};
     super(`${functionName} failed with reason ${reason}`, { cause });

@@ -5,7 +5,7 @@ import { selectProcedurePhotos } from '../../domain/photos';
 import { selectActiveRecords } from '../../domain/selectors';
 
 /** Lists the photos of upcoming cases, soonest first, and on Wi-Fi all others after them. */
-export function listPrefetchPhotos(records, { now, isOnWifi }) {
+function listPrefetchPhotos(records, { now, isOnWifi }) {
   const procedureIds = [
     ...selectUpcomingAppointments(records.appointments, now).map(({ procedureId }) => procedureId),
     ...(isOnWifi ? selectActiveRecords(records.procedures).map(({ id }) => id) : []),

@@ -1,4 +1,4 @@
-/** Wraps `subscribeToSource` so that its listeners hear nothing while paused, and catch up after. */
+/** Wraps `subscribeToSource` so that listeners are not notified while paused, but once on resume. */
 export function createPausableSubscription(subscribeToSource) {
   const listeners = new Set();
   let isPaused = false;

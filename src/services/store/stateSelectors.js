@@ -19,5 +19,9 @@ export function selectDrafts(state) {
 }
 
 export function selectDraftCount(state) {
-  return Object.keys(selectDrafts(state)).length;
+  const isOfDeletedRecord = (draftName) => {
+    const [collection, recordId] = draftName.split('/');
+    return state.records[collection]?.get(recordId)?.deleted;
+  };
+  return Object.keys(selectDrafts(state)).filter((name) => !isOfDeletedRecord(name)).length;
 }

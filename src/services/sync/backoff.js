@@ -2,7 +2,7 @@ const INITIAL_DELAY_MS = 3_000;
 const MAX_DELAY_MS = 120_000;
 
 /** Returns the exponential delay that follows failed attempt number `attemptCount`. */
-export function getBackoffDelayMs(attemptCount) {
+function getBackoffDelayMs(attemptCount) {
   return Math.min(INITIAL_DELAY_MS * 2 ** (attemptCount - 1), MAX_DELAY_MS);
 }
 

@@ -1,6 +1,6 @@
 export { createAccount, createEmail } from '../accounts.mjs';
 export { readSignInCode } from '../inbox.mjs';
 export { createOrganization } from '../organizations.mjs';
-export { startNetworkProxy } from './networkProxy.mjs';
+export { sendBeaconToFirestore, startNetworkProxy } from './networkProxy.mjs';
 
 export const fetchGlobals = { fetch, Headers, Request, Response, AbortController };

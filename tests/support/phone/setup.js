@@ -49,6 +49,8 @@ class XmlHttpRequest extends NodeXmlHttpRequest {
 }
 
 Object.assign(global, global.nodeHelpers.fetchGlobals, { XMLHttpRequest: XmlHttpRequest });
+// WebChannel announces its end with a beacon. Without one, the emulator reruns its queries forever.
+global.navigator = { ...global.navigator, sendBeacon: global.nodeHelpers.sendBeaconToFirestore };
 AppState.addEventListener = (_eventName, listener) => addDeviceListener('appState', listener);
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -2,14 +2,18 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { StyleSheet } from 'react-native';
 
 import { selectSurgeonsByIds } from '../../../domain/selectors';
+import { joinDetails } from '../../../domain/text';
+import { formatDateTime } from '../../../services/dateFormat';
 import { useCollection, useLocalState, useRecord } from '../../../services/hooks';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { useNow } from '../../../shared/hooks/useNow';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
 import { SurgeonSummaries } from '../../procedures/components/SurgeonSummaries';
+import { OtherSurgeonNotice } from '../../records/components/OtherSurgeonNotice';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useKeepAwakeWhileFocused } from '../../records/useKeepAwakeWhileFocused';
 import { countProgress } from '../buildChecklist';
@@ -25,7 +29,9 @@ function Checklist({ procedure, appointmentId }) {
     checkedIds,
   );
   const { footerActions, openCard } = useChecklistActions(procedure, { checklist, progress });
-  const caseSurgeonId = useRecord('appointments', appointmentId)?.surgeonId;
+  const now = useNow();
+  const appointment = useRecord('appointments', checklist.caseId);
+  const caseSurgeonId = appointment?.surgeonId;
   const surgeons = selectSurgeonsByIds(
     useCollection('surgeons'),
     caseSurgeonId ? [caseSurgeonId] : procedure.surgeonIds,
@@ -54,11 +60,16 @@ function Checklist({ procedure, appointmentId }) {
   return (
     <DetailScreen
       title={procedure.title}
+      subtitle={
+        appointment &&
+        joinDetails(`Case ${formatDateTime(appointment.startAt, now)}`, appointment.location)
+      }
       badges={progressRow}
       hasWideBackButton
       footerActions={footerActions}
     >
       <ScreenScrollView>
+        <OtherSurgeonNotice surgeonId={caseSurgeonId} procedureId={procedure.id} />
         <SurgeonSummaries surgeons={surgeons} />
         <PhotoStrip procedureId={procedure.id} isReadOnly />
         {groups.map((group) => (

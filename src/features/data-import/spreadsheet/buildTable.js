@@ -16,8 +16,8 @@ function isTotalRow(cells) {
   return /^(?:grand )?totals?:?$/i.test(cells.find(Boolean));
 }
 
-/** Rates `cells` as a header: by known names if one is a surgeon or procedure, then by filled cells. */
-export function rateHeader(cells) {
+/** Scores `cells` as a header: by known names if one is a surgeon or procedure, then by filled cells. */
+export function scoreHeader(cells) {
   const targets = cells.filter(Boolean).map(findColumnTarget);
   const isIdentifying = targets.some((target) => IDENTIFYING_TARGETS.includes(target));
   const knownCount = isIdentifying ? targets.filter((target) => target !== 'text').length : 0;
@@ -33,7 +33,7 @@ export function buildTable(grid) {
     }))
     .filter(({ cells }) => cells.some((cell) => !SEPARATOR_PATTERN.test(cell)));
   const headerRow = maxBy(filledRows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
-    rateHeader(cells),
+    scoreHeader(cells),
   );
   const rows = filledRows.filter(
     ({ rowNumber, cells }) =>

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 
 import { ImportError } from '../importError';
-import { buildTable, HEADER_SEARCH_ROW_COUNT, rateHeader } from './buildTable';
+import { buildTable, HEADER_SEARCH_ROW_COUNT, scoreHeader } from './buildTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -21,7 +21,7 @@ function decodeText(bytes) {
 /** Title rows mislead a guess from field counts, so this takes the delimiter with the best header. */
 function findDelimiter(text) {
   return maxBy(DELIMITERS, (delimiter) =>
-    max(Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(rateHeader)),
+    max(Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(scoreHeader)),
   );
 }
 

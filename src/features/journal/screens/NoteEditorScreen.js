@@ -1,5 +1,4 @@
 import pick from 'lodash/pick';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
 import { formatDate } from '../../../services/dateFormat';
 import { useLocalState, useLocalStore, useRecord } from '../../../services/hooks';
-import { useDialog } from '../../../shared/dialogs/useDialog';
+import { useMenuAction } from '../../../shared/dialogs/useMenuAction';
 import { KeyboardAvoidingView, useIsKeyboardVisible } from '../../../shared/layout/keyboard';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { spacing } from '../../../shared/theme';
@@ -28,15 +27,10 @@ const HIDE_KEYBOARD_ACTION = {
 /** `note` is undefined until a new note has any content. */
 function NoteEditor({ noteId, note, initialLinks }) {
   const store = useLocalStore();
-  const dialog = useDialog();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const actions = [useHistoryAction('journalNotes', noteId), useDeleteNoteAction(noteId)];
-  const menuAction = {
-    label: 'More actions',
-    icon: Ellipsis,
-    onPress: () => dialog.showMenu({ title: 'This note', actions }),
-  };
+  const menuAction = useMenuAction('This note', actions);
 
   function buildCreationChanges(values) {
     return buildCreateChanges('journalNotes', noteId, { ...initialLinks, ...values });

@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { buildUpdateChanges } from '../../../domain/changes';
-import { getPayabilityResult } from '../../../domain/payability';
+import { getPayabilityResult, buildResultResetChanges } from '../../../domain/payability';
+import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { procedureCodeSchema } from '../../../domain/schemas';
 import { useIsOnline, useLocalStore } from '../../../services/hooks';
 import { Button } from '../../../shared/components/Button';
@@ -15,11 +15,7 @@ import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { spacing } from '../../../shared/theme';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { PayabilityResult } from '../components/PayabilityResult';
-import {
-  buildResultResetChanges,
-  usePayabilityCheck,
-  usePayabilityState,
-} from '../usePayabilityCheck';
+import { usePayabilityCheck, usePayabilityState } from '../usePayabilityCheck';
 
 function CodeForm({ procedure, state }) {
   const store = useLocalStore();
@@ -38,7 +34,7 @@ function CodeForm({ procedure, state }) {
     setTypedCode(null);
     Keyboard.dismiss();
     store.commitChanges([
-      ...buildUpdateChanges('procedures', procedure, { code }),
+      ...buildUpdateChangesWithHistory('procedures', procedure, { code }),
       ...buildResultResetChanges(procedure, code),
     ]);
     return checkPayability(procedure.id);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
@@ -9,7 +8,6 @@ import { useCollection } from '../../../services/hooks';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { ConflictNotice } from '../../history/components/ConflictNotice';
-import { useHistoryAction } from '../../history/useHistoryAction';
 import { LinkedNotes } from '../../journal/components/LinkedNotes';
 import { PayabilityButton } from '../../payability/components/PayabilityButton';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
@@ -19,14 +17,13 @@ import { CardFreshness } from '../components/CardFreshness';
 import { SectionGrid } from '../components/SectionGrid';
 import { SharedCardNotice } from '../components/SharedCardNotice';
 import { SurgeonSummaries } from '../components/SurgeonSummaries';
-import { useCardMenu } from '../useCardMenu';
+import { useCardHeaderActions } from '../useCardHeaderActions';
 
 function ProcedureCard({ procedure, sectionKey }) {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const surgeons = selectSurgeonsByIds(useCollection('surgeons'), procedure.surgeonIds);
-  const showCardMenu = useCardMenu(procedure, surgeons);
-  const historyAction = useHistoryAction('procedures', procedure.id);
+  const headerActions = useCardHeaderActions(procedure, surgeons);
   const params = { procedureId: procedure.id };
   useKeepAwakeWhileFocused();
 
@@ -34,10 +31,7 @@ function ProcedureCard({ procedure, sectionKey }) {
     <DetailScreen
       title={procedure.title}
       badges={<PayabilityButton procedure={procedure} />}
-      headerActions={[
-        historyAction,
-        { label: 'More actions', icon: Ellipsis, onPress: showCardMenu },
-      ]}
+      headerActions={headerActions}
       footerActions={[
         { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },
         {

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
+import { buildCreateChanges } from '../../../domain/changes';
 import { buildRelinkChanges } from '../../../domain/links';
+import { buildResultResetChanges } from '../../../domain/payability';
+import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { procedureSchema } from '../../../domain/schemas';
 import { createRecordId } from '../../../services/createRecordId';
 import { useLocalStore } from '../../../services/hooks';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { buildResultResetChanges, usePayabilityCheck } from '../../payability/usePayabilityCheck';
+import { usePayabilityCheck } from '../../payability/usePayabilityCheck';
 import { RecordFormScreen } from '../../records/components/RecordFormScreen';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useRecordForm } from '../../records/useRecordForm';
@@ -31,7 +33,7 @@ function ProcedureForm({ procedure, surgeonId }) {
     const { surgeonIds = loadedRecord.surgeonIds, ...values } = changedValues;
     const { code = procedure.code } = values;
     store.commitChanges([
-      ...buildUpdateChanges('procedures', loadedRecord, values),
+      ...buildUpdateChangesWithHistory('procedures', loadedRecord, values),
       ...buildResultResetChanges(procedure, code),
       ...buildRelinkChanges(procedure.id, loadedRecord.surgeonIds, surgeonIds),
     ]);

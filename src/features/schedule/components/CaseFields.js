@@ -4,6 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { RecordPickerField } from './RecordPickerField';
 import { selectSortedProcedures, selectSortedSurgeons } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
+import { Notice } from '../../../shared/components/Notice';
+import { usePickSurgeon } from '../../procedures/usePickSurgeon';
+import { OtherSurgeonNotice } from '../../records/components/OtherSurgeonNotice';
 import { buildProcedureOption, buildSurgeonOption } from '../../records/recordOptions';
 
 /** The surgeon and procedure of an appointment. The chosen surgeon's procedures come first. */
@@ -18,6 +21,12 @@ export function CaseFields({ form }) {
     selectSortedProcedures(procedures),
     ({ surgeonIds }) => !surgeonIds.includes(surgeonId),
   );
+
+  const pickSurgeon = usePickSurgeon();
+
+  async function addSurgeon() {
+    form.setValue('surgeonId', (await pickSurgeon([])) ?? null);
+  }
 
   function handleProcedureChange(selectedId) {
     form.setValue('procedureId', selectedId);
@@ -39,6 +48,13 @@ export function CaseFields({ form }) {
         selectedId={procedureId}
         onChange={handleProcedureChange}
       />
+      <OtherSurgeonNotice surgeonId={surgeonId} procedureId={procedureId} />
+      {surgeons.size === 0 && (
+        <Notice
+          message="You have no surgeons yet. Cards can be chosen here once you’ve written one."
+          actions={[{ label: 'Add a surgeon', onPress: addSurgeon }]}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -16,7 +15,7 @@ import { isCalendarSupported } from '../../../services/device/calendar';
 import { areNotificationsSupported } from '../../../services/device/notifications';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
-import { useDialog } from '../../../shared/dialogs/useDialog';
+import { useMenuAction } from '../../../shared/dialogs/useMenuAction';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { ConflictNotice } from '../../history/components/ConflictNotice';
@@ -58,7 +57,6 @@ function AppointmentFacts({ appointment }) {
 
 function AppointmentDetail({ appointment }) {
   const navigation = useNavigation();
-  const dialog = useDialog();
   const actions = useAppointmentActions(appointment);
   const { title, surgeon, procedure } = useAppointmentDescription(appointment);
   const { id: appointmentId, surgeonId, procedureId } = appointment;
@@ -73,19 +71,13 @@ function AppointmentDetail({ appointment }) {
     icon: ListChecks,
     onPress: () => navigation.navigate('Checklist', { procedureId, appointmentId }),
   };
+  const menuAction = useMenuAction(title, actions);
 
   return (
     <DetailScreen
       title={title}
       subtitle={format(appointment.startAt, 'EEEE, MMMM d, yyyy')}
-      headerActions={[
-        historyAction,
-        {
-          label: 'More actions',
-          icon: Ellipsis,
-          onPress: () => dialog.showMenu({ title, actions }),
-        },
-      ]}
+      headerActions={[historyAction, menuAction]}
       footerActions={procedure && !procedure.deleted ? [editAction, setupAction] : [editAction]}
     >
       <ScreenScrollView>

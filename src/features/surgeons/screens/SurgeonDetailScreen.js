@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 
 import { formatSurgeonName, getSurgeonInitials } from '../../../domain/surgeonName';
 import { joinDetails } from '../../../domain/text';
 import { Avatar } from '../../../shared/components/Avatar';
-import { useDialog } from '../../../shared/dialogs/useDialog';
+import { useMenuAction } from '../../../shared/dialogs/useMenuAction';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { ConflictNotice } from '../../history/components/ConflictNotice';
@@ -20,25 +19,18 @@ import { useSurgeonActions } from '../useSurgeonActions';
 
 function SurgeonDetail({ surgeon }) {
   const navigation = useNavigation();
-  const dialog = useDialog();
   const actions = useSurgeonActions(surgeon);
   const historyAction = useHistoryAction('surgeons', surgeon.id);
   const title = formatSurgeonName(surgeon);
   const params = { surgeonId: surgeon.id };
+  const menuAction = useMenuAction(title, actions);
 
   return (
     <DetailScreen
       title={title}
       subtitle={joinDetails(surgeon.specialty, surgeon.hospital)}
       leading={<Avatar initials={getSurgeonInitials(surgeon)} size={64} isFilled />}
-      headerActions={[
-        historyAction,
-        {
-          label: 'More actions',
-          icon: Ellipsis,
-          onPress: () => dialog.showMenu({ title, actions }),
-        },
-      ]}
+      headerActions={[historyAction, menuAction]}
       footerActions={[
         { label: 'Edit', icon: Pencil, onPress: () => navigation.navigate('SurgeonEdit', params) },
         { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },

@@ -1,5 +1,5 @@
 import { createAccount, getButton, resolvePath, signInWithCode } from './index.mjs';
-import { createTourAccount } from './tourData.mjs';
+import { createScenarioAccount } from './scenarioAccount.mjs';
 
 const CSV_TEXT =
   'Surgeon,Procedure,Suture,Quantity\nLena Ortiz,Ankle ORIF,2-0 Vicryl,2\nAda Byrne,Bunionectomy,3-0 nylon,1\nKim,,0 PDS,1';
@@ -23,8 +23,8 @@ const chooseCsv = (text) => async (page) => {
   });
 };
 
-// A stop is [name, path to load or null to stay, text that shows it is ready, ...actions].
-const EMPTY_ACCOUNT_STOPS = [
+// A step is [name, path to load or null to stay, text that shows it is ready, ...actions].
+const EMPTY_ACCOUNT_STEPS = [
   ['surgeons-empty', null, 'Start with a surgeon'],
   ['procedures-empty', '/procedures', 'Write your first card'],
   ['schedule-empty', '/schedule', 'Plan your cases'],
@@ -34,7 +34,7 @@ const EMPTY_ACCOUNT_STOPS = [
   ['passkeys', '/settings/passkeys', 'No passkeys yet'],
 ];
 
-const CARD_STOPS = [
+const CARD_STEPS = [
   ['surgeons', null, 'Next case', clickOn('No thanks')],
   ['surgeon', '/surgeons/:ortiz', 'Link procedure'],
   ['surgeon-link-menu', null, 'Existing card', clickOn('Link procedure')],
@@ -70,7 +70,7 @@ const CARD_STOPS = [
   ],
 ];
 
-const OTHER_STOPS = [
+const OTHER_STEPS = [
   ['schedule', '/schedule', 'Total hip'],
   ['schedule-month', null, 'Go to a day', clickOn('Choose a day')],
   ['appointment', '/schedule/:case-1', 'First spine day'],
@@ -105,29 +105,29 @@ const OTHER_STOPS = [
   ],
 ];
 
-async function visitStops(page, account, stops, onStop) {
-  for (const [name, path, readyText, ...actions] of stops) {
+async function runSteps(page, account, steps, onScreen) {
+  for (const [name, path, readyText, ...actions] of steps) {
     if (path) await page.goto(resolvePath(account, path));
     for (const runAction of actions) await runAction(page);
     await page.getByText(readyText).filter({ visible: true }).first().waitFor();
-    await onStop(name);
+    await onScreen(name);
   }
 }
 
-function createDataTour(stops) {
-  return async (page, onStop) => {
-    const account = await createTourAccount();
+function createDataScenario(steps) {
+  return async (page, onScreen) => {
+    const account = await createScenarioAccount();
     await page.goto('/');
     await signInWithCode(page, account.email);
-    await visitStops(page, account, stops, onStop);
+    await runSteps(page, account, steps, onScreen);
   };
 }
 
-/** Together the tours show every screen and state. Each calls `onStop(name)` on each of its own. */
-export const TOURS = {
-  async 'a new account'(page, onStop) {
+/** Together the scenarios show every screen and state. Each calls `onScreen(name)` on each of its own. */
+export const SCREEN_SCENARIOS = {
+  async 'a new account'(page, onScreen) {
     const account = await createAccount();
-    const signInStops = [
+    const signInSteps = [
       ['sign-in', '/', 'E-mail me a code'],
       [
         'sign-in-code',
@@ -138,11 +138,11 @@ export const TOURS = {
         fillIn('6-digit code', '000000'),
       ],
     ];
-    await visitStops(page, account, signInStops, onStop);
+    await runSteps(page, account, signInSteps, onScreen);
     await getButton(page, 'Change address').click();
     await signInWithCode(page, account.email);
-    await visitStops(page, account, EMPTY_ACCOUNT_STOPS, onStop);
+    await runSteps(page, account, EMPTY_ACCOUNT_STEPS, onScreen);
   },
-  'surgeons and cards': createDataTour(CARD_STOPS),
-  'the other tabs and settings': createDataTour(OTHER_STOPS),
+  'surgeons and cards': createDataScenario(CARD_STEPS),
+  'the other tabs and settings': createDataScenario(OTHER_STEPS),
 };

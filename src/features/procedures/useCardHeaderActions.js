@@ -8,16 +8,19 @@ import { useProcedureActions } from './useProcedureActions';
 import { useUnlink } from './useUnlink';
 import { buildLinkChanges } from '../../domain/links';
 import { useLocalStore } from '../../services/hooks';
-import { useDialog } from '../../shared/dialogs/useDialog';
+import { useMenuAction } from '../../shared/dialogs/useMenuAction';
+import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
+import { useHistoryAction } from '../history/useHistoryAction';
 import { buildSurgeonOption } from '../records/recordOptions';
 import { useOptionPicker } from '../records/useOptionPicker';
 import { usePrintActions } from '../sharing/usePrintActions';
 
-/** Returns a function that shows the menu of an open card, which is linked to `surgeons`. */
-export function useCardMenu(procedure, surgeons) {
+/** Returns the header actions of an open card, which is linked to `surgeons`. */
+export function useCardHeaderActions(procedure, surgeons) {
   const store = useLocalStore();
   const navigation = useNavigation();
-  const dialog = useDialog();
+  const isWideLayout = useIsWideLayout();
+  const historyAction = useHistoryAction('procedures', procedure.id);
   const pickOption = useOptionPicker();
   const pickSurgeon = usePickSurgeon();
   const removeLink = useUnlink();
@@ -47,8 +50,9 @@ export function useCardMenu(procedure, surgeons) {
     ...(surgeons.length > 0
       ? [{ label: 'Unlink a surgeon', icon: Unlink, onPress: unlinkSurgeon }]
       : []),
-    ...printActions,
+    ...(isWideLayout ? [] : printActions),
     ...rowActions,
   ];
-  return () => dialog.showMenu({ title: procedure.title, actions });
+  const menuAction = useMenuAction(procedure.title, actions);
+  return [...(isWideLayout ? printActions : []), historyAction, menuAction];
 }

@@ -25,7 +25,7 @@ function buildRevision(recordId, text, reason) {
 }
 
 /** Creates an administrator who has the demo data, and a record in each unusual state. */
-export async function createTourAccount() {
+export async function createScenarioAccount() {
   const now = Date.now();
   const account = await createOrganization(6);
   await account.updateProfile({ displayName: 'Jordan Reyes' });
