@@ -76,6 +76,15 @@ test('opens saved surgeons at launch while no request gets a reply', async () =>
   expect(await screen.findByText('Dr. Lena Ortiz')).toBeVisible();
 });
 
+test('data from a newer version of the app leads to the error screen', async () => {
+  const { uid } = await launchSignedIn();
+  await AsyncStorage.setItem(`users/${uid}/formatVersion`, '2');
+
+  await launchApp();
+
+  expect(await findHeading('Something went wrong')).toBeVisible();
+});
+
 test('syncs the edits of an expired sign-in after the same user signs in again', async () => {
   const account = await launchWithOfflineEdit();
   await account.setDisabled(true);

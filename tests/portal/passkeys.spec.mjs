@@ -12,25 +12,14 @@ import {
   signOut,
   test,
 } from '../support/portal/index.mjs';
+import { addVirtualAuthenticator } from '../support/portal/virtualAuthenticator.mjs';
 
 const { firestore } = getAdminClient();
 let account;
 let setUserVerified;
 
 test.beforeEach(async ({ page, context }) => {
-  const devtools = await context.newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  setUserVerified = (isUserVerified) =>
-    devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+  setUserVerified = await addVirtualAuthenticator(context, page);
 
   account = await openSignedIn(page);
   await getButton(page, 'Add a passkey').click();

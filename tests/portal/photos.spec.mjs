@@ -13,17 +13,21 @@ import {
 // 3,000 by 2,250 pixels, with an EXIF orientation that turns it upright and a GPS position.
 const CAMERA_JPEG_PATH = 'tests/support/files/rotated.jpg';
 
+async function addPhoto(page) {
+  await getButton(page, 'Add photo').click();
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Gallery').click(),
+  ]);
+  await fileChooser.setFiles(CAMERA_JPEG_PATH);
+}
+
 test.describe('a real JPEG added in one browser', () => {
   let account;
 
   test.beforeEach(async ({ page }) => {
     account = await openSignedIn(page, { procedures: [KNEE_CARD] }, '/procedures/:knee');
-    await getButton(page, 'Add photo').click();
-    const [fileChooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      getButton(page, 'Gallery').click(),
-    ]);
-    await fileChooser.setFiles(CAMERA_JPEG_PATH);
+    await addPhoto(page);
     await expect.poll(() => account.listRecords('photos')).toMatchObject([{ uploadState: 'done' }]);
   });
 
@@ -41,6 +45,18 @@ test.describe('a real JPEG added in one browser', () => {
 
     expect((await account.readPhotoFile(photo.id)).bytes.includes('Exif')).toBe(false);
   });
+});
+
+test('an upload that keeps failing offers Retry, which sends it', async ({ page }) => {
+  const account = await openSignedIn(page, { procedures: [KNEE_CARD] }, '/procedures/:knee');
+  await page.route(/photoFile/, (route) => route.fulfill({ status: 500 }));
+  await addPhoto(page);
+  await getButton(page, 'Upload failed. Retry').waitFor({ timeout: 40_000 });
+  await page.unrouteAll();
+
+  await getButton(page, 'Upload failed. Retry').click();
+
+  await expect.poll(() => account.listRecords('photos')).toMatchObject([{ uploadState: 'done' }]);
 });
 
 test('the viewer moves to the next photo', async ({ page }) => {

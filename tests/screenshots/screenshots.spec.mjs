@@ -19,7 +19,7 @@ function arePhotosLoaded() {
 
 for (const [width, height, colorScheme] of LAYOUTS) {
   test.describe(`${width} wide, ${colorScheme}`, () => {
-    test.use({ viewport: { width, height }, colorScheme });
+    test.use({ viewport: { width, height }, colorScheme, deviceScaleFactor: width < 1024 ? 2 : 1 });
 
     for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
       test(`captures ${scenarioName}`, async ({ page }) => {
@@ -29,6 +29,7 @@ for (const [width, height, colorScheme] of LAYOUTS) {
           await page.mouse.move(0, 0);
           await page.waitForFunction(arePhotosLoaded);
           await page.screenshot({
+            animations: 'disabled',
             path: `.cache/screenshots/${width}-${colorScheme}/${screenName}.png`,
           });
         });

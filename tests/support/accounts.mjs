@@ -9,7 +9,8 @@ import { findOrCreateAccount, issueSignInToken } from '../../functions/src/auth/
 import { getPhotoKey } from '../../functions/src/media/photos.js';
 import { updateSyncedRecord } from '../../functions/src/syncedRecords.js';
 
-export const JPEG_BYTES = readFileSync('dev/seed/images/backTable.jpg');
+const readSampleImage = (label = 'backTable') => readFileSync(`dev/seed/images/${label}.jpg`);
+export const JPEG_BYTES = readSampleImage();
 
 export function createEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
@@ -48,8 +49,12 @@ export async function createAccount(records = {}, email = createEmail()) {
     await writeRecords(firestore, uid, Object.fromEntries(entries));
     const uploadedPhotos =
       otherRecords.photos?.filter(({ uploadState }) => uploadState === 'done') ?? [];
-    for (const { id } of uploadedPhotos) {
-      await mediaStore.put(getPhotoKey({ ownerId: uid, id: getId(id) }), JPEG_BYTES, 'image/jpeg');
+    for (const { id, label } of uploadedPhotos) {
+      await mediaStore.put(
+        getPhotoKey({ ownerId: uid, id: getId(id) }),
+        readSampleImage(label),
+        'image/jpeg',
+      );
     }
   }
 

@@ -32,6 +32,7 @@ export async function createScenarioAccount() {
   await (await account.addMember()).updateProfile({ displayName: 'Sam Okafor' });
   await account.inviteMember(createEmail());
 
+  const [backTablePhoto, mayoStandPhoto] = buildPhotos(2, 'total-knee');
   await account.addRecords({
     surgeons: [
       ...SURGEONS,
@@ -52,7 +53,8 @@ export async function createScenarioAccount() {
     appointments: buildAppointments(now),
     journalNotes: buildNotes(now),
     photos: [
-      ...buildPhotos(2, 'total-knee'),
+      backTablePhoto,
+      { ...mayoStandPhoto, label: 'mayoStand' },
       { ...buildPhotos(1, 'long')[0], uploadState: 'pending' },
     ],
     revisions: [

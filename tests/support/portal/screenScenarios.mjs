@@ -1,6 +1,7 @@
 import { createAccount, getButton, resolvePath, signInWithCode } from './index.mjs';
 import { createScenarioAccount } from './scenarioAccount.mjs';
 
+const FIRESTORE_URL_PATTERN = /google\.firestore/;
 const CSV_TEXT =
   'Surgeon,Procedure,Suture,Quantity\nLena Ortiz,Ankle ORIF,2-0 Vicryl,2\nAda Byrne,Bunionectomy,3-0 nylon,1\nKim,,0 PDS,1';
 
@@ -9,7 +10,8 @@ const clickOn =
   (page) =>
     page.getByRole(role, { name }).first().click();
 const fillIn = (name, text) => (page) => page.getByLabel(name, { exact: true }).fill(text);
-const setOffline = (isOffline) => (page) => page.context().setOffline(isOffline);
+const blockFirestore = (page) => page.route(FIRESTORE_URL_PATTERN, (route) => route.abort());
+const unblockFirestore = (page) => page.unroute(FIRESTORE_URL_PATTERN);
 
 const chooseCsv = (text) => async (page) => {
   const [fileChooser] = await Promise.all([
@@ -25,7 +27,8 @@ const chooseCsv = (text) => async (page) => {
 
 // A step is [name, path to load or null to stay, text that shows it is ready, ...actions].
 const EMPTY_ACCOUNT_STEPS = [
-  ['surgeons-empty', null, 'Start with a surgeon'],
+  ['first-sync', null, 'Loading…'],
+  ['surgeons-empty', null, 'Start with a surgeon', unblockFirestore, (page) => page.reload()],
   ['procedures-empty', '/procedures', 'Write your first card'],
   ['schedule-empty', '/schedule', 'Plan your cases'],
   ['journal-empty', '/journal', 'Keep what you learn'],
@@ -100,9 +103,10 @@ const OTHER_STEPS = [
     'offline-edit',
     '/surgeons/:chen',
     'Pending sync',
-    setOffline(true),
+    blockFirestore,
     fillIn('General preferences', 'Quiet room.'),
   ],
+  ['sync-status', '/settings/sync', 'Changed: General preferences'],
 ];
 
 async function runSteps(page, account, steps, onScreen) {
@@ -140,6 +144,7 @@ export const SCREEN_SCENARIOS = {
     ];
     await runSteps(page, account, signInSteps, onScreen);
     await getButton(page, 'Change address').click();
+    await blockFirestore(page);
     await signInWithCode(page, account.email);
     await runSteps(page, account, EMPTY_ACCOUNT_STEPS, onScreen);
   },

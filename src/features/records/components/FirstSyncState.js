@@ -1,18 +1,18 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline, useLocalState } from '../../../services/hooks';
+import { useIsConnected, useLocalState } from '../../../services/hooks';
 import { Notice } from '../../../shared/components/Notice';
 import { SkeletonList } from '../../../shared/components/SkeletonList';
 import { spacing } from '../../../shared/theme';
 
 /** Stands in for `collection` until it is loaded and has synced once. */
 export function FirstSyncState({ collection, actions }) {
-  const isOnline = useIsOnline();
+  const isOffline = useIsConnected() === false;
   const hasSynced = useLocalState((state) => collection in state.cursors);
   return (
     <View>
-      {!isOnline && !hasSynced && (
+      {isOffline && !hasSynced && (
         <Notice
           icon={CloudOff}
           title="You’re offline."
