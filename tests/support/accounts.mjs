@@ -8,9 +8,28 @@ import { addProcedureIds, writeRecords } from '../../dev/seed/writeRecords.mjs';
 import { findOrCreateAccount, issueSignInToken } from '../../functions/src/auth/accounts.js';
 import { getPhotoKey } from '../../functions/src/media/photos.js';
 import { updateSyncedRecord } from '../../functions/src/syncedRecords.js';
+import { COLLECTION_NAMES } from '../../src/domain/collections.js';
 
 const readSampleImage = (label = 'backTable') => readFileSync(`dev/seed/images/${label}.jpg`);
 export const JPEG_BYTES = readSampleImage();
+
+const createdUids = [];
+
+/** The emulator scans a whole collection for each query, so leftover records slow other tests. */
+export async function deleteCreatedRecords() {
+  const { firestore } = getAdminClient();
+  const queries = createdUids
+    .splice(0)
+    .flatMap((uid) =>
+      COLLECTION_NAMES.map((collection) =>
+        firestore.collection(collection).where('ownerId', '==', uid),
+      ),
+    );
+  const snapshots = await Promise.all(queries.map((query) => query.select().get()));
+  const batch = firestore.batch();
+  snapshots.flatMap(({ docs }) => docs).forEach(({ ref }) => batch.delete(ref));
+  await batch.commit();
+}
 
 export function createEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
@@ -33,6 +52,7 @@ export async function createAccount(records = {}, email = createEmail()) {
   const dependencies = getAdminClient();
   const { firestore, auth, mediaStore } = dependencies;
   const uid = await findOrCreateAccount(dependencies, email);
+  createdUids.push(uid);
   const getId = (fixtureId) => `${uid}-${fixtureId}`;
   const getReference = (collection, fixtureId) =>
     firestore.collection(collection).doc(getId(fixtureId));

@@ -1,4 +1,4 @@
-export { createAccount, createEmail } from '../accounts.mjs';
+export { createAccount, createEmail, deleteCreatedRecords } from '../accounts.mjs';
 export { readSignInCode } from '../inbox.mjs';
 export { createOrganization } from '../organizations.mjs';
 export { sendBeaconToFirestore, startNetworkProxy } from './networkProxy.mjs';
