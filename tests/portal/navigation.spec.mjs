@@ -86,6 +86,7 @@ test.describe('a form with a change', () => {
       page.waitForEvent('dialog'),
       page.close({ runBeforeUnload: true }),
     ]);
+    await dialog.dismiss();
 
     expect(dialog.type()).toBe('beforeunload');
   });
