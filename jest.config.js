@@ -1,13 +1,15 @@
 const ESM_ONLY_PACKAGES = ['is-network-error', 'p-retry', 'p-timeout'];
-const TRANSFORMED_PACKAGES = [
-  '@?expo',
-  '@?react-native',
-  '@?firebase/',
-  '@react-navigation',
-  '@sentry',
+/** These need Flow removal, Expo's inlined constants or the worklet transform. */
+const BABEL_PACKAGES = ['@?expo', '@?react-native'];
+const ESBUILD_PACKAGES = [
+  ...ESM_ONLY_PACKAGES,
+  '@?firebase',
+  '@react-navigation/[^/]+',
+  '@sentry[^/]*',
   '@shopify/flash-list',
   'lucide-react-native',
-  ...ESM_ONLY_PACKAGES,
+  'react-native-calendars',
+  'react-native-reanimated',
   'standard-navigation',
   'uuid',
 ];
@@ -23,9 +25,15 @@ function createPhoneProject(platform) {
     resolver: '<rootDir>/tests/support/phone/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setup.js'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]:
+        '<rootDir>/tests/support/phone/esbuildTransformer.js',
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
+      '/lib/commonjs/',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     moduleNameMapper: {
@@ -56,7 +64,10 @@ module.exports = {
   maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
     createNodeProject('unit', ['src', 'functions', 'scripts', 'tests/sync']),
-    createNodeProject('server', ['tests/rules', 'tests/functions']),
+    {
+      ...createNodeProject('server', ['tests/rules', 'tests/functions']),
+      setupFilesAfterEnv: ['<rootDir>/tests/support/serverSetup.js'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

@@ -7,6 +7,13 @@ import { PROJECT_ID } from '../environment.mjs';
 import { startProcess } from './childProcess.mjs';
 import { SetupError } from './prerequisites.mjs';
 
+const EMULATOR_VARIABLES = {
+  NO_UPDATE_NOTIFIER: '1',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // In a short run, the JVM's optimizing compiler uses more CPU time than it saves.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
+
 /** Serves the portal with the production headers, which here also allow requests to localhost. */
 function buildHostingConfig({ rewrites, headers }, portalDirectory) {
   return {
@@ -61,6 +68,8 @@ export async function startEmulators(options, addCleanup) {
   const exportDirectory = path.join(dataDirectory, 'emulators');
   await mkdir(exportDirectory, { recursive: true });
   const persistenceArgs = isPersistent ? ['--import', exportDirectory, '--export-on-exit'] : [];
+  // With an inspector, all functions share one process. Otherwise each takes seconds to start its own.
+  const inspectorArgs = ports.inspector ? [`--inspect-functions=${ports.inspector}`] : [];
   const args = [
     'emulators:start',
     '--project',
@@ -68,12 +77,13 @@ export async function startEmulators(options, addCleanup) {
     '--config',
     configPath,
     ...persistenceArgs,
+    ...inspectorArgs,
   ];
   const { child, exit, stop } = startProcess('firebase', args, {
     // In its own process group it receives one interrupt; a second would abort the export.
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { NO_UPDATE_NOTIFIER: '1', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: EMULATOR_VARIABLES,
   });
   addCleanup(stop);
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 test('only one of 20 racing invitations gets the last seat', async () => {
   const profile = await admin.readProfile();
-  // The handler is called directly, because the emulator starts a process per concurrent request.
+  // The handler is called directly, because the emulator runs requests one at a time.
   const sendInvitation = () =>
     inviteMember(getAdminClient(), { input: { email: createEmail() }, profile });
 

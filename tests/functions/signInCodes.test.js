@@ -4,6 +4,7 @@ import times from 'lodash/times';
 
 import { getAdminClient } from '../../dev/seed/adminClient.mjs';
 import { getSignInCodeReference } from '../../functions/src/auth/signInCodes';
+import { verifySignInCode } from '../../functions/src/auth/verifySignInCode';
 import { hashKey } from '../../functions/src/hashKey';
 import { createAccount, createEmail } from '../support/accounts.mjs';
 import { callAuthApi, callFunction, collectOutcomes } from '../support/functions.mjs';
@@ -106,7 +107,10 @@ test('an expired code is refused', async () => {
 test('only one of several concurrent requests can use a code', async () => {
   const code = await sendCode();
 
-  const outcomes = await collectOutcomes(times(3, () => verifyCode(code)));
+  // The handler is called directly, because the emulator runs requests one at a time.
+  const outcomes = await collectOutcomes(
+    times(3, () => verifySignInCode(getAdminClient(), { input: { email, code } })),
+  );
 
   expect(outcomes.sort()).toEqual(['code-expired', 'code-expired', 'ok']);
 });

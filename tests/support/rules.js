@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
 
-import { createAccount, deleteCreatedRecords } from './accounts.mjs';
+import { createAccount } from './accounts.mjs';
 import { PROJECT_ID } from '../../dev/environment.mjs';
 import { createBlankRecord } from '../../src/domain/collections';
 import { encodeWrite } from '../../src/services/firebase/documentCodec';
@@ -33,10 +33,7 @@ beforeAll(async () => {
   environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
 });
 
-afterAll(async () => {
-  await environment.cleanup();
-  await deleteCreatedRecords();
-});
+afterAll(() => environment.cleanup());
 
 export function connectAs(uid) {
   return environment.authenticatedContext(uid).firestore();

@@ -4,9 +4,10 @@ import { PORTAL_DIRECTORY, TEST_DATA_DIRECTORY, TEST_PORTS } from './backend.mjs
 import { startBackend } from '../../dev/scripts/backend.mjs';
 import { startExpo } from '../../dev/scripts/childProcess.mjs';
 import { SetupError } from '../../dev/scripts/prerequisites.mjs';
-import { seedDemoData } from '../../dev/seed/index.mjs';
+import { getAdminClient } from '../../dev/seed/adminClient.mjs';
+import { seedSampleCodes } from '../../dev/seed/payabilityCodes.mjs';
 
-/** Starts freshly seeded emulators that also serve the exported portal. */
+/** Starts emulators that hold only the sample codes, and also serve the exported portal. */
 export async function startTestBackend(addCleanup) {
   await rm(TEST_DATA_DIRECTORY, { recursive: true, force: true });
   await startBackend(
@@ -18,7 +19,7 @@ export async function startTestBackend(addCleanup) {
     },
     addCleanup,
   );
-  await seedDemoData();
+  await seedSampleCodes(getAdminClient().firestore);
 }
 
 /** Exports the dev entry for the web, as a production build. */

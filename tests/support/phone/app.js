@@ -25,6 +25,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await terminateApp();
   networkProxy.close();
+  await global.nodeHelpers.terminateFirestoreChannels();
   await global.nodeHelpers.deleteCreatedRecords();
 });
 

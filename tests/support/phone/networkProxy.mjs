@@ -5,11 +5,6 @@ import { TEST_PORTS } from '../backend.mjs';
 
 const SERVICE_NAMES = ['auth', 'firestore', 'functions'];
 
-/** Bypasses the proxy, which may be offline or closed. */
-export function sendBeaconToFirestore(url) {
-  return fetch(Object.assign(new URL(url), { port: TEST_PORTS.firestore }), { method: 'POST' });
-}
-
 /**
  * Puts a TCP proxy between one phone and the emulators. Its mode is "online", "offline"
  * (connections are reset) or "stalled" (connections get no reply).

@@ -1,6 +1,7 @@
 export { createAccount, createEmail, deleteCreatedRecords } from '../accounts.mjs';
+export { terminateFirestoreChannels, trackFirestoreChannel } from '../firestoreChannels.mjs';
 export { readSignInCode } from '../inbox.mjs';
 export { createOrganization } from '../organizations.mjs';
-export { sendBeaconToFirestore, startNetworkProxy } from './networkProxy.mjs';
+export { startNetworkProxy } from './networkProxy.mjs';
 
 export const fetchGlobals = { fetch, Headers, Request, Response, AbortController };

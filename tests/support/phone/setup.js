@@ -41,16 +41,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
 
-/** The Firestore SDK sends an empty string as the body of a GET, which xhr2 warns about. */
 class XmlHttpRequest extends NodeXmlHttpRequest {
+  open(method, url, ...args) {
+    global.nodeHelpers.trackFirestoreChannel(url);
+    super.open(method, url, ...args);
+  }
+
+  /** The Firestore SDK sends an empty string as the body of a GET, which xhr2 warns about. */
   send(body) {
     super.send(body || null);
   }
 }
 
 Object.assign(global, global.nodeHelpers.fetchGlobals, { XMLHttpRequest: XmlHttpRequest });
-// WebChannel announces its end with a beacon. Without one, the emulator reruns its queries forever.
-global.navigator = { ...global.navigator, sendBeacon: global.nodeHelpers.sendBeaconToFirestore };
 AppState.addEventListener = (_eventName, listener) => addDeviceListener('appState', listener);
 configure({ asyncUtilTimeout: 20_000 });
 

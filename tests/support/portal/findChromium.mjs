@@ -3,12 +3,18 @@ import path from 'node:path';
 
 import { SetupError } from '../../../dev/scripts/prerequisites.mjs';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell uses the least CPU time, so it comes first.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {

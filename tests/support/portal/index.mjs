@@ -2,17 +2,31 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { getAdminClient } from '../../../dev/seed/adminClient.mjs';
 import { hashKey } from '../../../functions/src/hashKey.js';
-import { createAccount } from '../accounts.mjs';
+import { createAccount, deleteCreatedRecords } from '../accounts.mjs';
+import { terminateFirestoreChannels, trackFirestoreChannel } from '../firestoreChannels.mjs';
 import { readSignInCode } from '../inbox.mjs';
 
 export { expect } from '@playwright/test';
 export { createAccount, createEmail } from '../accounts.mjs';
 export * from '../fixtures.mjs';
 
+function trackChannels(context) {
+  context.on('request', (request) => trackFirestoreChannel(request.url()));
+}
+
 export const test = baseTest.extend({
+  async context({ context }, provideFixture) {
+    trackChannels(context);
+    await provideFixture(context);
+    await context.close();
+    await terminateFirestoreChannels();
+    await deleteCreatedRecords();
+  },
+
   /** A phone-sized page in a second browser profile. */
   async phonePage({ browser }, provideFixture) {
     const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    trackChannels(page.context());
     await provideFixture(page);
     await page.close();
   },

@@ -1,0 +1,3 @@
+import { deleteCreatedRecords } from './accounts.mjs';
+
+afterAll(deleteCreatedRecords);
