@@ -203,7 +203,8 @@ service cloud.firestore {
           && isIntegerBetween(data.height, 1, 2048);
       }
 
-      // Only the function that receives the file sets storageKey, url and uploadState.
+      // Only the function that receives the file sets storageKey and uploadState. url stays empty,
+      // because a signed URL expires.
       function hasNoFile(data) {
         return data.storageKey == '' && data.url == '' && data.uploadState == 'pending';
       }

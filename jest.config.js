@@ -33,7 +33,7 @@ function createPhoneProject(platform) {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
-      '/lib/commonjs/',
+      '/lib/commonjs/.*\\.js$',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     moduleNameMapper: {

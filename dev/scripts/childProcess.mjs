@@ -1,7 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-const OFFLINE_EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const OFFLINE_EXPO_VARIABLES = {
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+  EXPO_NO_TELEMETRY: '1',
+};
 
 /** Starts a process. `exit` resolves to its exit code; `stop` interrupts it and waits. */
 export function startProcess(command, args, { env, ...options } = {}) {

@@ -1,4 +1,17 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { createRefusal } from './refusal.js';
+
+export function buildProfile(uid, email) {
+  return {
+    id: uid,
+    email,
+    displayName: '',
+    role: 'member',
+    orgId: null,
+    createdAt: FieldValue.serverTimestamp(),
+  };
+}
 
 export function getProfileReference(firestore, uid) {
   return firestore.collection('users').doc(uid);

@@ -5,7 +5,7 @@ export function createRefusal(code, reason, details = {}) {
   return new HttpsError(code, reason, { reason, ...details });
 }
 
-/** Returns `input` as parsed by the zod `schema`, or refuses it with the names of the bad fields. */
+/** Returns `input` as parsed by the zod `schema`, or refuses it with the names of the invalid fields. */
 export function parseInput(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;

@@ -1,5 +1,6 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { deleteQueryResults } from './paginateQuery.js';
 import { buildServerUpdate } from './serverUpdate.js';
 
 /** Queries the records deleted by `cutoffTime`, in epoch milliseconds, that are not purged yet. */
@@ -8,6 +9,12 @@ export function queryDeletedBefore(firestore, collection, cutoffTime) {
     .collection(collection)
     .where('purgedAt', '==', null)
     .where('deletedAt', '<=', Timestamp.fromMillis(cutoffTime));
+}
+
+export function deleteRevisions(firestore, { ownerId, id }) {
+  return deleteQueryResults(
+    firestore.collection('revisions').where('ownerId', '==', ownerId).where('recordId', '==', id),
+  );
 }
 
 export function isDeletedBefore(record, cutoffTime) {

@@ -1,17 +1,16 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import sortBy from 'lodash/sortBy.js';
 
 import { memoizeByIdentity } from './memoize.js';
 import { selectActiveRecords } from './selectors.js';
 import { formatShortSurgeonName } from './surgeonName.js';
 
-export const MINUTE_MS = 60_000;
-
 export const selectSortedAppointments = memoizeByIdentity((appointments) =>
   sortBy(selectActiveRecords(appointments), 'startAt'),
 );
 
 export function getEndAt({ startAt, durationMin }) {
-  return startAt + durationMin * MINUTE_MS;
+  return startAt + durationMin * millisecondsInMinute;
 }
 
 /** Returns the appointments that have not ended at `now`, earliest first. */

@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import { buildCreateChanges } from './changes.js';
 import { COLLECTIONS } from './collections.js';
 import { MAX_TITLE_LENGTH } from './limits.js';
-import { buildRelinkChanges } from './links.js';
+import { buildCreateProcedureChanges } from './procedures.js';
 import { flattenSections } from './sections.js';
 import { truncateText } from './text.js';
 
@@ -27,13 +27,11 @@ export function buildCloneProcedureChanges(
   cloneId,
   { title = appendCopySuffix(procedure.title), surgeonIds = procedure.surgeonIds } = {},
 ) {
-  return [
-    ...buildCreateChanges('procedures', cloneId, {
-      title,
-      clonedFromId: procedure.id,
-      ...pick(procedure, ['code', 'payability', 'payabilityCheckedAt', 'payabilityResult']),
-      ...flattenSections(procedure.sections),
-    }),
-    ...buildRelinkChanges(cloneId, [], surgeonIds),
-  ];
+  return buildCreateProcedureChanges(cloneId, {
+    title,
+    surgeonIds,
+    clonedFromId: procedure.id,
+    ...pick(procedure, ['code', 'payability', 'payabilityCheckedAt', 'payabilityResult']),
+    ...flattenSections(procedure.sections),
+  });
 }

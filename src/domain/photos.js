@@ -31,9 +31,9 @@ const selectPendingPhotos = memoizeByIdentity((photos) =>
   selectActiveRecords(photos).filter(({ uploadState }) => uploadState !== 'done'),
 );
 
-/** Counts the photos whose only file is among this device's `localIds`. */
-export function countUnsentPhotos(photos, localIds) {
-  return selectPendingPhotos(photos).filter(({ id }) => localIds.has(id)).length;
+/** Returns the photos whose only file is among this device's `localIds`. */
+export function selectUnsentPhotos(photos, localIds) {
+  return selectPendingPhotos(photos).filter(({ id }) => localIds.has(id));
 }
 
 /** Splits `images` into those that fit beside `photoCount` existing photos and a count of the rest. */

@@ -1,4 +1,4 @@
-import { procedureCodeSchema, procedureSchema } from './schemas.js';
+import { procedureCodeSchema, procedureSchema, surgeonSchema } from './schemas.js';
 
 const getErrorMessage = (schema, value) => schema.safeParse(value).error.issues[0].message;
 
@@ -26,4 +26,11 @@ test('a title over 120 characters is refused with its count', () => {
   expect(getErrorMessage(procedureSchema.shape.title, 'x'.repeat(121))).toBe(
     '121 of 120 characters. Remove 1 character to save.',
   );
+});
+
+test.each([
+  ['lastName', ' ', 'Enter a last name.'],
+  ['email', 'ortiz@', 'Enter an e-mail address like name@example.com.'],
+])('a surgeon’s %s of %j is refused', (field, text, expectedMessage) => {
+  expect(getErrorMessage(surgeonSchema.shape[field], text)).toBe(expectedMessage);
 });

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { selectIsCollectionComplete } from './store/stateSelectors';
+import { selectIsCollectionComplete, selectIsCollectionLoaded } from './store/stateSelectors';
 
 export const ServicesContext = createContext(null);
 export const SessionContext = createContext(null);
@@ -26,6 +26,11 @@ export function useIsConnected() {
   return useIsOnline() && isServerReachable;
 }
 
+/** Returns whether the latest attempt to pull any collection failed. */
+export function useHasPullFailed() {
+  return useStore(useSession().syncEngine.status, (state) => state.failedCollections.length > 0);
+}
+
 export function useLocalStore() {
   return useSession().store;
 }
@@ -48,6 +53,10 @@ export function useCollection(collection) {
 
 export function useRecord(collection, recordId) {
   return useLocalState((state) => state.records[collection].get(recordId));
+}
+
+export function useIsCollectionLoaded(collection) {
+  return useLocalState((state) => selectIsCollectionLoaded(state, collection));
 }
 
 export function useIsCollectionComplete(collection) {

@@ -20,8 +20,8 @@ beforeEach(async () => {
   await firestore.collection('passkeys').add({ ownerId: member.uid });
 });
 
-/** Names every place that still holds something of the member. */
-async function listRemains() {
+/** Lists every location that still holds data of the member. */
+async function listRemainingData() {
   const { uid } = member;
   const ownedSnapshots = await Promise.all(
     (await firestore.listCollections()).map((collection) =>
@@ -43,7 +43,7 @@ async function listRemains() {
 test('deleting an account leaves nothing of it', async () => {
   await member.callFunction('deleteAccount');
 
-  expect(await listRemains()).toEqual([]);
+  expect(await listRemainingData()).toEqual([]);
 });
 
 test('the scheduled function finishes an interrupted deletion', async () => {
@@ -51,7 +51,7 @@ test('the scheduled function finishes an interrupted deletion', async () => {
 
   await finishAccountDeletions(getAdminClient(), { now: Date.now() });
 
-  expect(await listRemains()).toEqual([]);
+  expect(await listRemainingData()).toEqual([]);
 });
 
 test('callables refuse an account whose deletion is requested', async () => {

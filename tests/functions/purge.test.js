@@ -45,6 +45,17 @@ describe('the photo purge', () => {
     });
   });
 
+  test('removes the earlier captions', async () => {
+    const account = await createAccount({
+      photos: [markDeleted(PHOTO, 23)],
+      revisions: [{ id: 'revision', recordId: PHOTO.id }],
+    });
+
+    await runJob(purgePhotos);
+
+    expect(await account.listRecords('revisions')).toEqual([]);
+  });
+
   test('first gives a waiting clone its own file', async () => {
     const clone = {
       ...PHOTO,
@@ -86,6 +97,22 @@ describe('the reduction of deleted records', () => {
       revisionCount: 0,
     });
   });
+
+  test.each([
+    [29, 'Saw on the left'],
+    [31, ''],
+  ])(
+    'leaves a photo deleted %i days ago with the caption %j',
+    async (dayCount, expectedCaption) => {
+      const account = await createAccount({
+        photos: [markDeleted({ ...PHOTO, caption: 'Saw on the left' }, dayCount * 24)],
+      });
+
+      await runJob(reduceDeletedRecords);
+
+      expect((await account.readRecord('photos', PHOTO.id)).caption).toBe(expectedCaption);
+    },
+  );
 
   test('changes nothing before 30 days', async () => {
     expect(await runAfterDays(29)).toMatchObject({

@@ -37,19 +37,23 @@ describe('with one line checked', () => {
     expect(fakeDevice.hapticCount).toBe(1);
   });
 
-  test('the check survives a restart and an edit to another line', async () => {
+  test('the check survives a restart', async () => {
+    await launchApp(account.resolvePath('procedures/:knee/setup'));
+
+    expect(await findRow('Major ortho tray')).toBeChecked();
+  });
+
+  test('the check survives an edit to another line', async () => {
     await account.updateRecord('procedures', 'knee', {
       'sections.instruments': 'Saw\nMajor ortho tray',
     });
-
-    await launchApp(`procedures/${account.getId('knee')}/setup`);
     await findRow('Saw');
 
     expect(await findRow('Major ortho tray')).toBeChecked();
   });
 
   test('another case of the same card starts unchecked', async () => {
-    await launchApp(`schedule/${account.getId('case')}`);
+    await launchApp(account.resolvePath('schedule/:case'));
 
     await pressButton('Start setup');
 

@@ -66,16 +66,27 @@ test('a ZIP export restores cards, links and photos into another account', async
   expect(await screen.findByText('1 photo')).toBeVisible();
 });
 
-test('pasted notes become a card, and their gloves can go to the surgeon', async () => {
-  await launchSignedIn({ surgeons: [ORTIZ] }, 'import/notes');
-  await fillField('Notes for one procedure', 'Ortiz knee scope\nGloves: 7\nSUTURES\n3-0 nylon');
+describe('pasted notes', () => {
+  beforeEach(async () => {
+    await launchSignedIn({ surgeons: [ORTIZ] }, 'import/notes');
+    await fillField('Notes for one procedure', 'Ortiz knee scope\nGloves: 7\nSUTURES\n3-0 nylon');
 
-  await pressButton('Preview');
-  await pressControl('checkbox', /Save “7” as Dr. Ortiz’s glove size/);
-  await pressButton('Save');
+    await pressButton('Preview');
+  });
 
-  expect(await screen.findByText('Dr. Ortiz · gloves 7')).toBeVisible();
-  expect(screen.getByLabelText('Sutures')).toHaveDisplayValue('3-0 nylon');
+  test('become a card', async () => {
+    await pressButton('Save');
+    await findHeading('Ortiz knee scope');
+
+    expect(screen.getByLabelText('Sutures')).toHaveDisplayValue('3-0 nylon');
+  });
+
+  test('can set the surgeon’s glove size', async () => {
+    await pressControl('checkbox', /Save “7” as Dr. Ortiz’s glove size/);
+    await pressButton('Save');
+
+    expect(await screen.findByText('Dr. Ortiz · gloves 7')).toBeVisible();
+  });
 });
 
 describe('a spreadsheet, offline', () => {
@@ -84,10 +95,16 @@ describe('a spreadsheet, offline', () => {
     disconnectNetwork();
   });
 
-  test('lists its bad rows and writes nothing before the confirmation', async () => {
+  test('lists its invalid rows', async () => {
     await chooseCsv('Surgeon,Phone\nLena Ortiz,12\nWei Chen,');
 
     expect(await screen.findByText('Row 2')).toBeVisible();
+  });
+
+  test('writes nothing before the confirmation', async () => {
+    await chooseCsv('Surgeon\nWei Chen');
+    await screen.findByText('Dr. Wei Chen');
+
     expect(getLocalStore().getState().mutations).toEqual([]);
   });
 

@@ -49,18 +49,27 @@ describe('on a card', () => {
       expect(screen.getByText('+ 0 PDS')).toBeVisible();
     });
 
-    test('Restore brings the earlier text back, and can be undone', async () => {
+    async function restoreEarlierText() {
       await pressButton('History');
       await pressButton('Restore earlier text');
       await pressButton('Close');
-      await screen.findByDisplayValue(ORIGINAL_TEXT);
+    }
+
+    test('Restore brings the earlier text back', async () => {
+      await restoreEarlierText();
+
+      expect(await screen.findByDisplayValue(ORIGINAL_TEXT)).toBeVisible();
+    });
+
+    test('a restore can be undone', async () => {
+      await restoreEarlierText();
 
       await pressButton('Undo');
 
       expect(screen.getByLabelText('Sutures')).toHaveDisplayValue('0 PDS');
     });
 
-    test('a concurrent edit is pointed out, and both texts can be kept', async () => {
+    test('both texts of a concurrent edit can be kept', async () => {
       await account.updateRecord('procedures', 'knee', { 'sections.sutures': 'Staples' });
       connectNetwork();
 

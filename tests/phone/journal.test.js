@@ -1,6 +1,7 @@
 import {
   fillField,
   KNEE_CARD,
+  KNEE_CASE,
   launchSignedIn,
   ORTIZ,
   pressButton,
@@ -40,13 +41,19 @@ test('a note added from a card appears on that card', async () => {
   expect(await screen.findByText('New cement mixer')).toBeVisible();
 });
 
-test('a note can be linked to a surgeon', async () => {
-  await launchSignedIn({ surgeons: [ORTIZ], journalNotes: [NOTE] }, 'journal/:note');
+test.each([
+  ['Surgeon', /Dr. Lena Ortiz/, 'Surgeon: Dr. Ortiz'],
+  ['Appointment', /Case with Dr. Ortiz/, /^Appointment: .* 7:30 AM/],
+])('a note can be linked through its %s chip', async (label, optionName, expectedName) => {
+  await launchSignedIn(
+    { surgeons: [ORTIZ], appointments: [KNEE_CASE], journalNotes: [NOTE] },
+    'journal/:note',
+  );
 
-  await pressButton('Link Surgeon');
-  await pressButton(/Dr. Lena Ortiz/);
+  await pressButton(`Link ${label}`);
+  await pressButton(optionName);
 
-  expect(await screen.findByRole('button', { name: 'Surgeon: Dr. Ortiz' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
 });
 
 test('a link to a deleted card shows as "(deleted)"', async () => {

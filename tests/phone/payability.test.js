@@ -70,14 +70,23 @@ test('a stalled check fails, and the previous result stays on the screen', async
   expect(await findHeading('Payable')).toBeVisible();
 });
 
-test('saving a new code checks it, and the card says when an assistant is not paid', async () => {
+test('saving a new code checks it', async () => {
   await launchWithCard(CHECKED_VALUES);
 
   await chooseMenuAction('Edit title and code');
-  await fillField('Procedure code', ' 0671t ');
+  await fillField('Procedure code', ' 20930 ');
   await pressButton('Save');
 
-  expect(await screen.findByText('Assistant not paid')).toBeVisible();
+  expect(await screen.findByText(/^Not payable/)).toBeVisible();
+});
+
+test('the card says when an assistant is not paid', async () => {
+  await launchWithCard({
+    payability: 'payable',
+    payabilityResult: { ...RESULT, assistantPolicy: 'notPayable' },
+  });
+
+  expect(screen.getByText('Assistant not paid')).toBeVisible();
 });
 
 test('an unknown code is not worded as unpayable', async () => {

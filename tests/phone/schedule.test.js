@@ -79,20 +79,28 @@ describe('the agenda', () => {
 });
 
 describe('the form', () => {
-  test('saves the picked date, time and procedure, and fills in its surgeon', async () => {
+  test('saves the picked date and time', async () => {
+    await launchSignedIn({}, 'schedule/edit');
+
+    await chooseDateTime('Date', new Date(2031, 2, 4));
+    await chooseDateTime('Start time', new Date(2020, 0, 1, 13, 45));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Tuesday, March 4, 2031')).toBeVisible();
+    expect(screen.getByText('1:45 PM – 2:45 PM')).toBeVisible();
+  });
+
+  test('fills in the surgeon of the picked procedure', async () => {
     const account = await launchSignedIn(
       { surgeons: [ORTIZ], procedures: [KNEE_CARD] },
       'schedule/edit',
     );
 
-    await chooseDateTime('Date', new Date(2031, 2, 4));
-    await chooseDateTime('Start time', new Date(2020, 0, 1, 13, 45));
     await choosePickerValue('Procedure', account.getId('knee'));
     await pressButton('Save');
 
-    expect(await screen.findByText('Tuesday, March 4, 2031')).toBeVisible();
-    expect(screen.getByText('1:45 PM – 2:45 PM')).toBeVisible();
-    expect(screen.getByText('Dr. Lena Ortiz')).toBeVisible();
+    expect(await screen.findByText('Dr. Lena Ortiz')).toBeVisible();
   });
 
   test('points out the overlap of a duplicate and still saves it', async () => {
@@ -143,13 +151,16 @@ describe('a reminder', () => {
     expect(await screen.findByText('30 min before')).toBeVisible();
   });
 
-  test('says so when notifications are turned off', async () => {
-    fakeDevice.permissions.notifications = false;
+  test.each(['schedule/:case', 'schedule'])(
+    'says on %s that notifications are turned off',
+    async (path) => {
+      fakeDevice.permissions.notifications = false;
 
-    await launchApp(`schedule/${account.getId('case')}`);
+      await launchApp(account.resolvePath(path));
 
-    expect(await screen.findByText(/Notifications are turned off/)).toBeVisible();
-  });
+      expect(await screen.findByText(/Notifications are turned off/)).toBeVisible();
+    },
+  );
 });
 
 describe('calendar export', () => {

@@ -40,9 +40,20 @@ test('a result names its field and opens its card', async () => {
   expect(await findHeading(KNEE_CARD.title)).toBeVisible();
 });
 
-test('a misspelled word gets "No matches" and a suggestion that can be tapped', async () => {
+test('one character does not start a search', async () => {
+  await fillField('Search everything', 'k');
+
+  expect(await findHeading('Find anything')).toBeVisible();
+});
+
+test('an unknown word gets "No matches"', async () => {
+  await fillField('Search everything', 'rongeur');
+
+  expect(await findHeading("No matches for 'rongeur'")).toBeVisible();
+});
+
+test('a misspelled word gets a suggestion that can be tapped', async () => {
   await fillField('Search everything', 'kerison');
-  await findHeading("No matches for 'kerison'");
 
   await pressButton('Did you mean kerrison?');
 

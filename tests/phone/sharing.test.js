@@ -44,6 +44,10 @@ describe('sharing a surgeon', () => {
     ]);
   });
 
+  test('the patient-information reminder is shown', async () => {
+    expect(await screen.findByText(/Leave out patient information/)).toBeVisible();
+  });
+
   test('a text message carries a link for each photo', async () => {
     await pressControl('radio', 'Text message');
     await pressButton('Open message');
@@ -103,4 +107,16 @@ test('a printed card has its photos inlined', async () => {
   await chooseMenuAction('Print');
 
   expect(await waitForItem(fakeDevice.printedPages)).toContain('src="data:image/jpeg;base64,/9j/');
+});
+
+test('saving a PDF shows the patient-information reminder first', async () => {
+  await launchSignedIn(RECORDS, 'procedures/:knee');
+
+  await chooseMenuAction('Save as PDF');
+  await screen.findByText(/Leave out patient information/);
+  await pressButton('Share');
+
+  expect(getFileName(await waitForItem(fakeDevice.sharedFileUris))).toBe(
+    'Total knee arthroplasty.pdf',
+  );
 });

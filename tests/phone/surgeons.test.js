@@ -4,6 +4,7 @@ import {
   fakeDevice,
   fillField,
   findHeading,
+  fireEvent,
   KNEE_CARD,
   launchApp,
   launchSignedIn,
@@ -110,6 +111,16 @@ describe('the list', () => {
     expect(screen.getByLabelText('A to Z index')).toBeVisible();
   });
 
+  test('follows a drag on the A–Z index by its position on the page', async () => {
+    await launchSignedIn({ surgeons: buildSurgeons(31) });
+    const index = screen.getByLabelText('A to Z index');
+
+    fireEvent(index, 'responderGrant', { nativeEvent: { pageY: 208, locationY: 8 } });
+    fireEvent(index, 'responderMove', { nativeEvent: { pageY: 496, locationY: 20 } });
+
+    expect(index).toHaveAccessibilityValue({ text: 'S' });
+  });
+
   test('clones a surgeon without procedures', async () => {
     await launchSignedIn({ surgeons: [ORTIZ], procedures: [KNEE_CARD] });
 
@@ -130,12 +141,15 @@ describe('the list', () => {
 });
 
 describe('the detail screen', () => {
-  test('dials the phone number with its extension', async () => {
+  test.each([
+    ['Call', 'tel:5550104471,12'],
+    ['E-mail', 'mailto:l.ortiz@example.org'],
+  ])('%s opens %s', async (label, expectedUrl) => {
     await launchSignedIn({ surgeons: [ORTIZ] }, 'surgeons/:ortiz');
 
-    await pressButton(/^Call/);
+    await pressButton(new RegExp(`^${label}`));
 
-    expect(fakeDevice.openedUrls).toEqual(['tel:5550104471,12']);
+    expect(fakeDevice.openedUrls).toEqual([expectedUrl]);
   });
 
   test('offers to copy an address that no app can open', async () => {

@@ -47,14 +47,15 @@ test.describe('a real JPEG added in one browser', () => {
   });
 });
 
-test('an upload that keeps failing offers Retry, which sends it', async ({ page }) => {
+test('an upload that keeps failing offers Retry on the card and in Sync', async ({ page }) => {
   const account = await openSignedIn(page, { procedures: [KNEE_CARD] }, '/procedures/:knee');
   await page.route(/photoFile/, (route) => route.fulfill({ status: 500 }));
   await addPhoto(page);
   await getButton(page, 'Upload failed. Retry').waitFor({ timeout: 40_000 });
   await page.unrouteAll();
 
-  await getButton(page, 'Upload failed. Retry').click();
+  await getButton(page, 'Sync needs attention').click();
+  await getButton(page, 'Retry upload').click();
 
   await expect.poll(() => account.listRecords('photos')).toMatchObject([{ uploadState: 'done' }]);
 });

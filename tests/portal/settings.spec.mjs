@@ -31,6 +31,15 @@ test('an administrator gets a result for each pasted address', async ({ page }) 
   ]);
 });
 
+test('addresses that were not sent yet survive leaving the screen', async ({ page }) => {
+  await openAs(page, await createOrganization(), '/organization');
+  await getField(page, 'Invite by e-mail').fill('sam@example.com');
+
+  await page.reload();
+
+  await expect(getField(page, 'Invite by e-mail')).toHaveValue('sam@example.com');
+});
+
 test('an administrator frees a seat by removing a member', async ({ page }) => {
   const admin = await createOrganization(2);
   const member = await admin.addMember();

@@ -10,11 +10,11 @@ import {
 } from '../support/rules';
 
 let owner;
-let outsiders;
+let unauthorizedClients;
 
 beforeAll(async () => {
   owner = await createClient();
-  outsiders = {
+  unauthorizedClients = {
     'another user': await createClient(),
     'a signed-out client': createSignedOutClient(),
   };
@@ -46,14 +46,16 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
     await expect(operations.delete(owner)).rejects.toMatchObject(DENIED);
   });
 
-  describe.each(['another user', 'a signed-out client'])('%s', (outsiderName) => {
+  describe.each(['another user', 'a signed-out client'])('%s', (clientName) => {
     test.each(Object.keys(operations))('cannot %s', async (operation) => {
-      await expect(operations[operation](outsiders[outsiderName])).rejects.toMatchObject(DENIED);
+      await expect(operations[operation](unauthorizedClients[clientName])).rejects.toMatchObject(
+        DENIED,
+      );
     });
   });
 
   test('another user cannot take the record over', async () => {
-    const otherUser = outsiders['another user'];
+    const otherUser = unauthorizedClients['another user'];
 
     await expect(updateRecord(otherUser, path, { ownerId: otherUser.uid })).rejects.toMatchObject(
       DENIED,

@@ -80,14 +80,16 @@ describe('users', () => {
   describe.each([
     ['another user', createClient],
     ['a signed-out client', createSignedOutClient],
-  ])('%s', (_name, createOutsider) => {
+  ])('%s', (_name, createUnauthorizedClient) => {
     test('cannot read the profile', async () => {
-      await expect(getDoc(getProfile(await createOutsider()))).rejects.toMatchObject(DENIED);
+      await expect(getDoc(getProfile(await createUnauthorizedClient()))).rejects.toMatchObject(
+        DENIED,
+      );
     });
 
     test('cannot change the profile', async () => {
       await expect(
-        updateDoc(getProfile(await createOutsider()), { displayName: 'X' }),
+        updateDoc(getProfile(await createUnauthorizedClient()), { displayName: 'X' }),
       ).rejects.toMatchObject(DENIED);
     });
   });

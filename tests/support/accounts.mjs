@@ -5,8 +5,9 @@ import { readFileSync } from 'node:fs';
 
 import { getAdminClient } from '../../dev/seed/adminClient.mjs';
 import { addProcedureIds, writeRecords } from '../../dev/seed/writeRecords.mjs';
-import { findOrCreateAccount, issueSignInToken } from '../../functions/src/auth/accounts.js';
+import { issueSignInToken } from '../../functions/src/auth/accounts.js';
 import { getPhotoKey } from '../../functions/src/media/photos.js';
+import { buildProfile, getProfileReference } from '../../functions/src/profiles.js';
 import { updateSyncedRecord } from '../../functions/src/syncedRecords.js';
 import { COLLECTION_NAMES } from '../../src/domain/collections.js';
 
@@ -14,6 +15,11 @@ const readSampleImage = (label = 'backTable') => readFileSync(`dev/seed/images/$
 export const JPEG_BYTES = readSampleImage();
 
 const createdUids = [];
+
+/** Includes the records of `uid` in the next `deleteCreatedRecords`. */
+export function trackAccount(uid) {
+  createdUids.push(uid);
+}
 
 /** The emulator scans a whole collection for each query, so leftover records slow other tests. */
 export async function deleteCreatedRecords() {
@@ -48,11 +54,13 @@ function prefixIds(record, getId) {
  * Creates an account that holds `records`, such as `{ surgeons: [{ id: 'ortiz', … }] }`, and
  * returns helpers that act on the server. `getId` turns a fixture's id into the stored one.
  */
-export async function createAccount(records = {}, email = createEmail()) {
+export async function createAccount(records = {}) {
+  const email = createEmail();
   const dependencies = getAdminClient();
   const { firestore, auth, mediaStore } = dependencies;
-  const uid = await findOrCreateAccount(dependencies, email);
-  createdUids.push(uid);
+  const { id: uid } = firestore.collection('users').doc();
+  await getProfileReference(firestore, uid).create(buildProfile(uid, email));
+  trackAccount(uid);
   const getId = (fixtureId) => `${uid}-${fixtureId}`;
   const getReference = (collection, fixtureId) =>
     firestore.collection(collection).doc(getId(fixtureId));
@@ -84,6 +92,9 @@ export async function createAccount(records = {}, email = createEmail()) {
     email,
     getId,
     addRecords,
+    /** Replaces each `:name` in `path` with the stored id of the fixture `name`. */
+    resolvePath: (path) => path.replace(/:([\w-]+)/g, (_match, fixtureId) => getId(fixtureId)),
+
     issueSignInToken: () => issueSignInToken(dependencies, uid),
     setDisabled: (disabled) => auth.updateUser(uid, { disabled }),
     readProfile: async () => (await firestore.doc(`users/${uid}`).get()).data(),

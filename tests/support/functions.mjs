@@ -40,8 +40,8 @@ export function callAuthApi(method, body) {
 }
 
 /** Returns a new account with an `idToken`, and a `callFunction` that sends it. */
-export async function createCaller(records, email) {
-  const account = await createAccount(records, email);
+export async function createCaller(records) {
+  const account = await createAccount(records);
   const { token } = await account.issueSignInToken();
   const { idToken } = await callAuthApi('signInWithCustomToken', { token });
   return {

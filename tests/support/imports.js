@@ -1,5 +1,5 @@
 import { createFaultyStorage } from './sync/faultyStorage';
-import { applyImportPlan } from '../../src/features/data-import/applyImportPlan';
+import { applyImportPlan, getPlanContext } from '../../src/features/data-import/applyImportPlan';
 import { planBackupImport } from '../../src/features/data-import/backup/planBackupImport';
 import { readImportFile } from '../../src/features/data-import/readImportFile';
 import { matchColumns } from '../../src/features/data-import/spreadsheet/columns';
@@ -22,7 +22,7 @@ export function readFileContent(name, content) {
 
 async function planFileImport(store, name, content) {
   const { sheets, backup } = await readFileContent(name, content);
-  const context = { records: store.getState().records, ownerId: store.ownerId };
+  const context = getPlanContext(store);
   if (backup) return planBackupImport(backup, context);
   const [{ table }] = sheets;
   return planSpreadsheetImport(table, matchColumns(table.headers), context);

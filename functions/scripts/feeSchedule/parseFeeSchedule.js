@@ -5,6 +5,7 @@ import {
   buildCodeEntry,
   isKnownStatus,
 } from '../../src/payability/statusCodes.js';
+import { CODE_PATTERN } from '../../src/schemas.js';
 import { OperatorError } from '../operatorCommand.js';
 
 const COLUMN_HEADERS = {
@@ -76,7 +77,7 @@ function parseCodeRow({ rowNumber, cells }, columnIndexes) {
   const code = /^\d+$/.test(values.code) ? values.code.padStart(5, '0') : values.code.toUpperCase();
   const status = values.status.toUpperCase();
 
-  if (!/^[A-Z0-9]{5}$/.test(code)) {
+  if (!CODE_PATTERN.test(code)) {
     throw new OperatorError(`Row ${rowNumber} has the invalid code "${values.code}".`);
   }
   if (!isKnownStatus(status)) {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { findOrCreateAccount } from '../../src/auth/accounts.js';
-import { emailSchema } from '../../src/emailSchema.js';
 import {
   buildInvitationFields,
   getOrganizationReference,
   listOtherInvitations,
 } from '../../src/organizations/organizationStore.js';
 import { getProfileReference } from '../../src/profiles.js';
+import { emailSchema } from '../../src/schemas.js';
 import { OperatorError } from '../operatorCommand.js';
 
 const optionsSchema = z.object({

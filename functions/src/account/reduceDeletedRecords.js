@@ -1,9 +1,14 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '../durations.js';
 import { purgePhotos } from '../media/purgePhotos.js';
-import { deleteQueryResults, paginateQuery } from '../paginateQuery.js';
-import { isDeletedBefore, queryDeletedBefore, updateSyncedRecord } from '../syncedRecords.js';
+import { paginateQuery } from '../paginateQuery.js';
+import {
+  deleteRevisions,
+  isDeletedBefore,
+  queryDeletedBefore,
+  updateSyncedRecord,
+} from '../syncedRecords.js';
 
 const RETENTION_MS = 30 * DAY_MS;
 
@@ -12,7 +17,7 @@ function clearTexts(fields) {
 }
 
 /** Per collection, returns the values that erase everything but a record's name. */
-const ERASERS = {
+const CLEARED_VALUE_BUILDERS = {
   surgeons: () => ({
     ...clearTexts(['specialty', 'hospital', 'phone', 'email', 'gloveSize', 'generalPreferences']),
     unlinkedIds: [],
@@ -29,18 +34,27 @@ const ERASERS = {
 };
 
 async function reduceRecord(firestore, snapshot, cutoffTime) {
-  // Revisions go first: once the record is marked as purged, no later run returns to it.
-  await deleteQueryResults(
-    firestore
-      .collection('revisions')
-      .where('ownerId', '==', snapshot.get('ownerId'))
-      .where('recordId', '==', snapshot.id),
-  );
+  // Revisions are deleted first: once the record is marked as purged, no later run returns to it.
+  await deleteRevisions(firestore, snapshot.data());
   await updateSyncedRecord(snapshot.ref, (record) =>
     isDeletedBefore(record, cutoffTime)
-      ? { ...ERASERS[snapshot.ref.parent.id](record), purgedAt: FieldValue.serverTimestamp() }
+      ? {
+          ...CLEARED_VALUE_BUILDERS[snapshot.ref.parent.id](record),
+          purgedAt: FieldValue.serverTimestamp(),
+        }
       : null,
   );
+}
+
+/** A purged photo keeps its caption until `cutoffTime`, for a device that restored it offline. */
+async function clearCaptions(firestore, cutoffTime) {
+  const query = firestore
+    .collection('photos')
+    .where('caption', '>', '')
+    .where('deletedAt', '<=', Timestamp.fromMillis(cutoffTime));
+  for await (const { ref } of paginateQuery(query)) {
+    await updateSyncedRecord(ref, (photo) => photo && { caption: '' });
+  }
 }
 
 /** Reduces each record that has been deleted for 30 days to its name, and removes its revisions. */
@@ -48,7 +62,8 @@ export async function reduceDeletedRecords(dependencies, { now }) {
   const cutoffTime = now - RETENTION_MS;
   // The photo purge skips reduced cards, so it must have dealt with theirs.
   await purgePhotos(dependencies, { now });
-  for (const collection of Object.keys(ERASERS)) {
+  await clearCaptions(dependencies.firestore, cutoffTime);
+  for (const collection of Object.keys(CLEARED_VALUE_BUILDERS)) {
     const query = queryDeletedBefore(dependencies.firestore, collection, cutoffTime);
     for await (const snapshot of paginateQuery(query)) {
       await reduceRecord(dependencies.firestore, snapshot, cutoffTime);

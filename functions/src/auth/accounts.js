@@ -1,6 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
-import { readActiveProfile } from '../profiles.js';
+import { buildProfile, readActiveProfile } from '../profiles.js';
 
 /**
  * Returns the uid for a verified `email`, creating its profile on first use. The lookup is in
@@ -14,14 +12,7 @@ export function findOrCreateAccount({ firestore }, email) {
     if (!matches.empty) return matches.docs[0].id;
 
     const reference = profiles.doc();
-    transaction.create(reference, {
-      id: reference.id,
-      email,
-      displayName: '',
-      role: 'member',
-      orgId: null,
-      createdAt: FieldValue.serverTimestamp(),
-    });
+    transaction.create(reference, buildProfile(reference.id, email));
     return reference.id;
   });
 }

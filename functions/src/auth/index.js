@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailSchema } from '../emailSchema.js';
+import { emailSchema } from '../schemas.js';
 import { sendSignInCode } from './sendSignInCode.js';
 import { verifySignInCode } from './verifySignInCode.js';
 

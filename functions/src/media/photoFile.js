@@ -4,10 +4,10 @@ import {
   copySourceFile,
   getPhotoKey,
   JPEG_CONTENT_TYPE,
-  photoIdSchema,
   readOwnPhoto,
   storePhotoFile,
 } from './photos.js';
+import { idSchema } from '../schemas.js';
 
 const MAX_PHOTO_BYTE_COUNT = 10 * 1024 * 1024;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -36,7 +36,7 @@ export async function handlePhotoFile(dependencies, request, response) {
   const photo = await readOwnPhoto(
     dependencies.firestore,
     profile.id,
-    parseInput(photoIdSchema, request.query.photoId),
+    parseInput(idSchema, request.query.photoId),
   );
 
   if (request.method === 'PUT') {

@@ -1,11 +1,8 @@
-import { z } from 'zod';
-
 import { getProfileReference } from '../profiles.js';
 import { createRefusal } from '../refusal.js';
 import { updateSyncedRecord } from '../syncedRecords.js';
 
 export const JPEG_CONTENT_TYPE = 'image/jpeg';
-export const photoIdSchema = z.string().regex(/^[\w-]{1,200}$/);
 
 /** The rules guarantee `ownerId` and `id`, so a client cannot point a key at another file. */
 export function getPhotoKey({ ownerId, id }) {
@@ -27,9 +24,9 @@ export async function storePhotoFile({ firestore, mediaStore }, photo, bytes) {
   const reference = firestore.collection('photos').doc(photo.id);
   const isRecorded = await updateSyncedRecord(reference, async (currentPhoto, transaction) => {
     const profile = (await transaction.get(getProfileReference(firestore, photo.ownerId))).data();
-    const isGone =
+    const isPurgedOrOrphaned =
       !currentPhoto || currentPhoto.purgedAt || !profile || profile.deletionRequestedAt;
-    return isGone ? null : { storageKey, uploadState: 'done' };
+    return isPurgedOrOrphaned ? null : { storageKey, uploadState: 'done' };
   });
   // A purge or account deletion that ran during the upload would never remove this file.
   if (!isRecorded) await mediaStore.delete(storageKey);

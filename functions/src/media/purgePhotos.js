@@ -2,7 +2,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '../durations.js';
 import { paginateQuery } from '../paginateQuery.js';
-import { isDeletedBefore, queryDeletedBefore, updateSyncedRecord } from '../syncedRecords.js';
+import {
+  deleteRevisions,
+  isDeletedBefore,
+  queryDeletedBefore,
+  updateSyncedRecord,
+} from '../syncedRecords.js';
 import { copySourceFile, getPhotoKey } from './photos.js';
 
 // With an hourly run, files are gone within 24 hours, and an undo has most of a day.
@@ -44,6 +49,7 @@ async function deleteQueuedFile(dependencies, fileDeletion) {
   }
 
   await dependencies.mediaStore.delete(getPhotoKey(photo));
+  await deleteRevisions(dependencies.firestore, photo);
   await fileDeletion.ref.delete();
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailSchema } from '../emailSchema.js';
+import { emailSchema, idSchema } from '../schemas.js';
 import {
   acceptInvitation,
   declineInvitation,
@@ -8,8 +8,6 @@ import {
   revokeInvitation,
 } from './invitations.js';
 import { getMembership, leaveOrganization, removeMember } from './membership.js';
-
-const idSchema = z.string().regex(/^[\w-]{1,200}$/);
 
 export function createOrganizationFunctions({ defineCallable }) {
   return {

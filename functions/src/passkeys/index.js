@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailSchema } from '../emailSchema.js';
+import { emailSchema } from '../schemas.js';
 import { finishPasskeySignIn, startPasskeySignIn } from './authentication.js';
 import { listPasskeys, removePasskey } from './passkeyStore.js';
 import { finishPasskeyRegistration, startPasskeyRegistration } from './registration.js';

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
 import { createRefusal } from '../refusal.js';
+import { CODE_PATTERN } from '../schemas.js';
 
 export const TABLE_INFO_PATH = 'payabilityTables/current';
 
-const inputSchema = z.object({
-  code: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z0-9]{5}$/),
-});
+const inputSchema = z.object({ code: z.string().trim().toUpperCase().regex(CODE_PATTERN) });
 
 export async function checkPayability({ firestore }, { input: { code } }) {
   const snapshots = await firestore.getAll(

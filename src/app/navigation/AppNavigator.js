@@ -15,9 +15,12 @@ import { useSignOutListener } from '../../services/hooks';
 import { useTheme } from '../../shared/theme';
 
 const Stack = createNativeStackNavigator();
-// On the portal, ScreenSurface hides covered screens in place of the navigator.
 const SCREEN_OPTIONS = {
   headerShown: false,
+  // From iOS 26, a back swipe from anywhere would compete with the photo gallery and swipe rows.
+  fullScreenGestureEnabled: false,
+  // On the portal, ScreenSurface hides covered screens instead of the navigator.
+
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 };
 const DOCUMENT_TITLE = { formatter: (options) => joinDetails(options?.title, 'Scrubfolio') };

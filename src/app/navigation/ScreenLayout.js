@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
 
 import { getRouteDefinition } from './routes';
@@ -14,6 +14,16 @@ const MAX_MOUNTED_SCREEN_COUNT = 4;
 const TOAST_OFFSET_ABOVE_FOOTER = 88;
 const TOAST_OFFSET_ABOVE_ADD_BUTTON = 152;
 
+/** Returns whether the native stack shows the screen of `navigation`, as it does under a back swipe. */
+function useIsPresented(navigation) {
+  const [isPresented, setIsPresented] = useState(false);
+  useEffect(
+    () => navigation.addListener('transitionStart', ({ data }) => setIsPresented(!data.closing)),
+    [navigation],
+  );
+  return isPresented;
+}
+
 /** Wraps every stack screen: adds the toast, and the dialog frame on the wide portal. */
 export function ScreenLayout({ route, navigation, options, children }) {
   const styles = useStyles();
@@ -21,6 +31,7 @@ export function ScreenLayout({ route, navigation, options, children }) {
   const isWideLayout = useIsWideLayout();
   // Changing the frame on a resize would remount the screen.
   const [wasOpenedWide] = useState(isWideLayout);
+  const isPresented = useIsPresented(navigation);
   const isCoveredByDialog = useContext(IsDialogOpenContext);
   const coveringScreenCount = useNavigationState(({ routes }) => {
     const laterRoutes = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
@@ -55,7 +66,7 @@ export function ScreenLayout({ route, navigation, options, children }) {
   }
 
   return (
-    <ScreenSurface isCovered={coveringScreenCount > 0}>
+    <ScreenSurface isCovered={coveringScreenCount > 0 && !isPresented}>
       {children}
       {toast}
     </ScreenSurface>

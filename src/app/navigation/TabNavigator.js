@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
+import { useContext } from 'react';
 
 import { TABS } from './routes';
 import { ScreenSurface } from './ScreenSurface';
 import { TabBar } from './TabBar';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { useIsWideLayout } from '../../shared/hooks/useIsWideLayout';
+import { ScreenChromeContext } from '../../shared/layout/ScreenChromeContext';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,7 +19,15 @@ function TabLayout({ route, children }) {
 /** On the wide portal, NavigatorLayout shows the tab's list, and the tab itself only a hint. */
 function TabContent({ route }) {
   const { icon, hint, component: ListScreen } = TABS.find(({ name }) => name === route.name);
-  return useIsWideLayout() ? <EmptyState icon={icon} {...hint} /> : <ListScreen />;
+  const { banner } = useContext(ScreenChromeContext);
+  const isWideLayout = useIsWideLayout();
+  if (!isWideLayout) return <ListScreen />;
+  return (
+    <>
+      {banner}
+      <EmptyState icon={icon} {...hint} />
+    </>
+  );
 }
 
 export function TabNavigator() {

@@ -15,7 +15,7 @@ function splitLines(text) {
     .filter(Boolean);
 }
 
-/** Returns `{ text, change, previousText }` per line. A new line in place of a removed one changed. */
+/** Returns `{ text, change, previousText }` per line. A line that replaces a removed one is "changed". */
 function compareLines(previousLines, currentLines) {
   const lines = [];
   let removedTexts = [];

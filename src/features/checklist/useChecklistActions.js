@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
-import { buildUpdateChanges } from '../../domain/changes';
+import { buildConfirmationChanges } from '../../domain/procedures';
 import { formatCount } from '../../domain/text';
 import { useLocalStore } from '../../services/hooks';
 import { useDialog } from '../../shared/dialogs/useDialog';
@@ -22,7 +22,7 @@ export function useChecklistActions(procedure, { checklist, progress }) {
   }
 
   function confirmCard() {
-    store.commitChanges(buildUpdateChanges('procedures', procedure, { confirmedAt: Date.now() }));
+    store.commitChanges(buildConfirmationChanges(procedure));
     navigation.goBack();
   }
 

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-/** Splits a pasted list into candidate addresses. Names beside an address, as in "Sam <…>", go. */
+/** Splits a pasted list into candidate addresses, without display names such as "Sam <…>". */
 export function splitAddresses(text) {
   const entries = text
     .toLowerCase()

@@ -4,7 +4,7 @@ import { createRecordId } from '../../services/createRecordId';
 import { removeTemporaryFile } from '../../services/device/files';
 import { encodePhoto } from '../../services/device/imageEncoder';
 
-/** The device value that lets the next launch finish adding images, if the app is ended meanwhile. */
+/** The device value that lets the next launch finish adding images, if the process is terminated. */
 export const PENDING_IMAGES_NAME = 'pendingImages';
 
 /** Adds the images at `uris` that fit on the card. Resolves to how many did not, and why. */
@@ -14,7 +14,7 @@ export async function addPhotos({ store, photoLibrary }, { procedureId, label, i
   let unreadableCount = 0;
 
   for (const [imageIndex, uri] of acceptedImages.entries()) {
-    // An image is recovered only once, in case decoding it is what ends the app.
+    // An image is recovered only once, in case decoding it is what crashes the process.
     store.setDeviceValue(PENDING_IMAGES_NAME, {
       procedureId,
       label,

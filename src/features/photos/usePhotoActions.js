@@ -3,31 +3,21 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { exportPhoto } from './exportPhoto';
 import { useSession } from '../../services/hooks';
-import { Button } from '../../shared/components/Button';
-import { DialogBody } from '../../shared/dialogs/DialogBody';
-import { useDialog } from '../../shared/dialogs/useDialog';
-import { PatientInformationNotice } from '../records/components/PatientInformationNotice';
 import { useDeleteRecord } from '../records/useDeleteRecord';
+import { useShareConfirmation } from '../records/useShareConfirmation';
 import { useTask } from '../records/useTask';
 
 /** Returns the viewer's Share and Delete actions. */
 export function usePhotoActions(photo, { photoIndex, hasFile }) {
   const session = useSession();
-  const { showDialog } = useDialog();
+  const confirmShare = useShareConfirmation();
   const deleteRecord = useDeleteRecord('photos');
   const { runTask } = useTask('Couldn’t share the photo');
 
   async function sharePhoto() {
-    const isConfirmed = await showDialog({
-      title: 'Share this photo?',
-      renderContent: (closeDialog) => (
-        <DialogBody>
-          <PatientInformationNotice />
-          <Button label="Share" icon={Share} onPress={() => closeDialog(true)} />
-        </DialogBody>
-      ),
-    });
-    if (isConfirmed) await (await exportPhoto(session, photo, photoIndex)).share();
+    if (!(await confirmShare('Share this photo?'))) return;
+    const file = await exportPhoto(session, photo, photoIndex);
+    await file.share();
   }
 
   function deletePhoto() {

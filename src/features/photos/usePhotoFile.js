@@ -9,12 +9,12 @@ function getFileStatus({ isUploaded, isLocal, localUploadState, isDownloadFailed
   if (!isLoaded) return 'loading';
   if (isUploaded && isLocal) return 'ready';
   if (isUploaded) return isDownloadFailed ? 'notDownloaded' : 'loading';
-  return localUploadState ?? (isLocal ? 'pending' : 'elsewhere');
+  return localUploadState ?? (isLocal ? 'pending' : 'remotePending');
 }
 
 /**
  * Returns a photo's `uri`, downloading its file if needed. `status` is "ready", "loading",
- * "notDownloaded", "pending", "uploading", "failed" or "elsewhere" (not yet sent by its device).
+ * "notDownloaded", "pending", "uploading", "failed" or "remotePending" (not yet sent by its device).
  */
 export function usePhotoFile({ id, uploadState }) {
   const { photoLibrary } = useSession();

@@ -5,7 +5,7 @@ import { useImageImport } from './useImageImport';
 import { recoverPickedImages } from '../../services/device/imagePicker';
 import { useSession } from '../../services/hooks';
 
-/** Adds the images that were picked just before the app was ended. */
+/** Adds the images that were picked just before the process was terminated. */
 export function usePickedImageRecovery() {
   const { store } = useSession();
   const { startImport } = useImageImport();

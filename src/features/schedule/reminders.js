@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import sortBy from 'lodash/sortBy';
 
 import {
   describeAppointment,
   formatDuration,
-  MINUTE_MS,
   selectUpcomingAppointments,
 } from '../../domain/appointments';
 import { joinDetails } from '../../domain/text';
@@ -24,7 +24,7 @@ export function buildReminderNotifications(records, now) {
     .filter(({ reminderMin }) => reminderMin !== null)
     .map((appointment) => ({
       appointment,
-      triggerAt: appointment.startAt - appointment.reminderMin * MINUTE_MS,
+      triggerAt: appointment.startAt - appointment.reminderMin * millisecondsInMinute,
     }));
 
   return sortBy(reminders, 'triggerAt')

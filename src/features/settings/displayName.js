@@ -2,10 +2,7 @@ import { useEffect } from 'react';
 
 import { reportError } from '../../services/errorReporting';
 import { useDeviceValue, useIsConnected, useProfile, useSession } from '../../services/hooks';
-import { DRAFT_PREFIX } from '../../services/store/storageLayout';
-
-/** The device value that holds a new display name until the server has it. */
-export const UNSENT_DISPLAY_NAME = `${DRAFT_PREFIX}displayName`;
+import { UNSENT_DISPLAY_NAME } from '../../services/store/storageLayout';
 
 export function useDisplayName() {
   const profile = useProfile();

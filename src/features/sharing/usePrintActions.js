@@ -7,12 +7,14 @@ import { buildFileName } from '../../domain/fileName';
 import { selectProcedurePhotos } from '../../domain/photos';
 import { canSharePdf, printHtml, sharePdf } from '../../services/device/printer';
 import { useSession } from '../../services/hooks';
+import { useShareConfirmation } from '../records/useShareConfirmation';
 import { useTask } from '../records/useTask';
 
 /** Returns the actions that print the card of `procedure`, or save it as a PDF. */
 export function usePrintActions(procedure, surgeons) {
   const session = useSession();
   const { prepareFiles } = useSharedPhotos();
+  const confirmShare = useShareConfirmation();
   const { runTask } = useTask('Couldn’t print the card');
 
   async function outputCard(outputHtml) {
@@ -33,6 +35,10 @@ export function usePrintActions(procedure, surgeons) {
     }
   }
 
+  async function shareCardPdf() {
+    if (await confirmShare('Save or share this card?')) await outputCard(sharePdf);
+  }
+
   const printAction = {
     label: 'Print',
     icon: Printer,
@@ -41,7 +47,7 @@ export function usePrintActions(procedure, surgeons) {
   const pdfAction = {
     label: 'Save as PDF',
     icon: FileDown,
-    onPress: () => runTask(() => outputCard(sharePdf)),
+    onPress: () => runTask(shareCardPdf),
   };
   return canSharePdf
     ? [printAction, pdfAction]

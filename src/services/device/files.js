@@ -23,6 +23,13 @@ export async function readFileBytes(uri) {
   return bytes;
 }
 
+/** Resolves to the URI of a copy of the file at `uri`, in the cache. */
+export async function copyToCache(uri) {
+  const copy = new File(Paths.cache, randomUUID());
+  await new File(uri).copy(copy);
+  return copy.uri;
+}
+
 /** Deletes the copy that a picker or converter wrote to the cache. Any other file is left alone. */
 export function removeTemporaryFile(uri) {
   if (!uri.startsWith(Paths.cache.uri)) return;

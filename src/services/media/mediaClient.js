@@ -11,7 +11,9 @@ export function createMediaClient({ getIdToken, getFunctionUrl, callFunction }) 
       ...options,
       headers: { ...options.headers, Authorization: `Bearer ${await getIdToken()}` },
     });
-    if (!response.ok) throw new Error(`photoFile responded with status ${response.status}`);
+    if (!response.ok) {
+      throw new Error(`photoFile responded to photoId ${photoId} with status ${response.status}`);
+    }
     return new Uint8Array(await response.arrayBuffer());
   }
 

@@ -72,7 +72,7 @@ export function createReplica(ownerId) {
 
 /**
  * Returns whether `candidate` should replace the server copy `current`. A copy built from an
- * acknowledged write has a null `syncedAt`, and gives way to the same version with server times.
+ * acknowledged write has a null `syncedAt`, and is replaced by the same version with server times.
  */
 export function isNewerCopy(candidate, current) {
   if (!current || candidate.version > current.version) return true;

@@ -6,6 +6,8 @@ export const DEVICE_VALUE_PREFIX = 'device/';
 
 /** Device values under this prefix hold unsaved text. Sign-out reports and keeps them. */
 export const DRAFT_PREFIX = 'draft/';
+/** The device value that holds a saved display name until the server has it. */
+export const UNSENT_DISPLAY_NAME = `${DRAFT_PREFIX}displayName`;
 /** Device values under this prefix hold no user text. Sign-out keeps them. */
 export const PERSISTENT_PREFIX = 'persistent/';
 

@@ -1,15 +1,32 @@
+import difference from 'lodash/difference';
+import union from 'lodash/union';
+
 import { createTimerGroup } from './backoff';
 
-// Server timestamps are not assigned in commit order, so each query reaches back past the cursor.
+// Server timestamps are not assigned in commit order, so each query starts this long before the cursor.
 const CURSOR_OVERLAP_MS = 10 * 60_000;
 
-/** Keeps the store's server copies of `collection` current. Returns a function that stops it. */
-export function startPuller(collection, { store, gateway, onError }) {
+/**
+ * Keeps the store's server copies of `collection` current. `status.failedCollections` lists it from
+ * a failure until its next server snapshot.
+ */
+export function startPuller(collection, { store, gateway, status, onError }) {
   const retryTimers = createTimerGroup();
   let failureCount = 0;
+  let isInBackoff = false;
   let cancelSubscription;
 
+  function setFailureCount(count) {
+    if (count === failureCount) return;
+    failureCount = count;
+    const updateList = count > 0 ? union : difference;
+    status.setState(({ failedCollections }) => ({
+      failedCollections: updateList(failedCollections, [collection]),
+    }));
+  }
+
   function subscribeFromCursor() {
+    isInBackoff = false;
     let latestSyncedAt = store.getState().cursors[collection] ?? 0;
     let lastTask = Promise.resolve();
     let isCancelled = false;
@@ -23,8 +40,7 @@ export function startPuller(collection, { store, gateway, onError }) {
         latestSyncedAt,
       );
       if (!isFromServer) return;
-
-      failureCount = 0;
+      setFailureCount(0);
       const cursor = store.getState().cursors[collection];
       if (cursor === undefined || latestSyncedAt > cursor) {
         await store.storeCursor(collection, latestSyncedAt);
@@ -35,7 +51,8 @@ export function startPuller(collection, { store, gateway, onError }) {
       if (isCancelled) return;
       cancelSubscription();
       onError(error);
-      failureCount += 1;
+      setFailureCount(failureCount + 1);
+      isInBackoff = true;
       retryTimers.scheduleRetry(failureCount, subscribeFromCursor);
     }
 
@@ -54,8 +71,18 @@ export function startPuller(collection, { store, gateway, onError }) {
   }
 
   subscribeFromCursor();
-  return () => {
-    retryTimers.stop();
-    cancelSubscription();
+  return {
+    /** Ends a backoff. */
+    resumePulling() {
+      if (!isInBackoff) return;
+      retryTimers.cancelTimers();
+      subscribeFromCursor();
+    },
+
+    stop() {
+      retryTimers.stop();
+      cancelSubscription();
+      setFailureCount(0);
+    },
   };
 }

@@ -9,9 +9,9 @@ import { COLLECTION_NAMES } from '../../domain/collections';
  * docs/sync.md describes the protocol.
  */
 export function createSyncEngine({ store, gateway, onError, getNow = Date.now }) {
-  const status = createStore(() => ({ refusals: {} }));
+  const status = createStore(() => ({ refusals: {}, failedCollections: [] }));
   let pusher = null;
-  let stopPullers = [];
+  let pullers = [];
 
   return {
     status,
@@ -20,8 +20,8 @@ export function createSyncEngine({ store, gateway, onError, getNow = Date.now })
       if (pusher) return;
       pusher = createPusher({ store, gateway, status, getNow, onError });
       pusher.resumePushing();
-      stopPullers = COLLECTION_NAMES.map((collection) =>
-        startPuller(collection, { store, gateway, onError }),
+      pullers = COLLECTION_NAMES.map((collection) =>
+        startPuller(collection, { store, gateway, status, onError }),
       );
     },
 
@@ -30,13 +30,14 @@ export function createSyncEngine({ store, gateway, onError, getNow = Date.now })
       if (!pusher) return;
       gateway.reconnect().catch(onError);
       pusher.resumePushing();
+      pullers.forEach((puller) => puller.resumePulling());
     },
 
     stop() {
       pusher?.stop();
-      stopPullers.forEach((stopPuller) => stopPuller());
+      pullers.forEach((puller) => puller.stop());
       pusher = null;
-      stopPullers = [];
+      pullers = [];
     },
   };
 }

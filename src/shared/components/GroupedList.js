@@ -60,22 +60,26 @@ export function GroupedList({
     );
   }
 
+  // FlashList offsets its viewport by its own position in its parent, so that position must be 0.
   return (
-    <FlashList
-      ref={listRef}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...styles.content, ...contentStyle }}
-      {...props}
-    />
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...styles.content, ...contentStyle }}
+        {...props}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
   content: {
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,

@@ -2,10 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAwareScrollView } from './keyboard';
-import { spacing } from '../theme';
-
-// Keeps the caret above the keyboard and the footer that rides on it.
-const KEYBOARD_CLEARANCE = 120;
+import { KEYBOARD_CLEARANCE, spacing } from '../theme';
 
 /** The scrolling, padded body of a screen. */
 export function ScreenScrollView({ contentStyle, children, ...props }) {

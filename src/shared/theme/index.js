@@ -1,3 +1,10 @@
 export { BRAND_COLORS, PALETTES } from './colors';
 export { createThemedStyles, ThemeProvider, useTheme } from './themeContext';
-export { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, typography } from './tokens';
+export {
+  KEYBOARD_CLEARANCE,
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  typography,
+} from './tokens';

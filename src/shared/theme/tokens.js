@@ -4,6 +4,9 @@ export const radii = { header: 28, sheet: 24, card: 16, control: 12, small: 8, p
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The distance from the caret to the keyboard, which leaves room for a button or a sticky footer. */
+export const KEYBOARD_CLEARANCE = 120;
+
 /** The largest text scale in bars, badges and other parts that cannot grow with their text. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 

@@ -25,7 +25,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await terminateApp();
   networkProxy.close();
-  await global.nodeHelpers.terminateFirestoreChannels();
+  await global.nodeHelpers.removeTrackedListeners();
   await global.nodeHelpers.deleteCreatedRecords();
 });
 
@@ -71,7 +71,7 @@ export async function launchSignedIn(records, path) {
   await waitFor(() =>
     expect(Object.keys(getLocalStore().getState().cursors)).toHaveLength(COLLECTION_NAMES.length),
   );
-  await renderApp(path?.replace(/:([\w-]+)/g, (_match, fixtureId) => account.getId(fixtureId)));
+  await renderApp(path && account.resolvePath(path));
   return account;
 }
 

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 
+export const SAFE_AREA_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
 function createInitialState() {
   return {
     events: new EventEmitter().setMaxListeners(0),
@@ -20,6 +22,9 @@ function createInitialState() {
     lastNotificationResponse: null,
     androidPickerDate: null,
     files: new Map(),
+    /** AsyncStorage rejects writes of the keys that match this pattern. */
+    failingKeyPattern: null,
+    imageSaveOptions: null,
     pickedImageUris: [],
     pendingImageUris: [],
     hasMailAccount: true,

@@ -1,6 +1,6 @@
-export { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+export { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export * from '../fixtures.mjs';
 export * from './actions';
 export * from './app';
-export { fakeDevice } from './fakeDevice';
+export { fakeDevice, SAFE_AREA_INSETS } from './fakeDevice';

@@ -1,5 +1,5 @@
 export { createAccount, createEmail, deleteCreatedRecords } from '../accounts.mjs';
-export { terminateFirestoreChannels, trackFirestoreChannel } from '../firestoreChannels.mjs';
+export { removeTrackedListeners, trackListenRequest } from '../firestoreListeners.mjs';
 export { readSignInCode } from '../inbox.mjs';
 export { createOrganization } from '../organizations.mjs';
 export { startNetworkProxy } from './networkProxy.mjs';

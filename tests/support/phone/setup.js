@@ -3,7 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import NodeXmlHttpRequest from 'xhr2';
 
-import { addDeviceListener, resetFakeDevice } from './fakeDevice';
+import { addDeviceListener, fakeDevice, resetFakeDevice } from './fakeDevice';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -11,10 +11,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: jest.requireActual('./fakeDevice').SAFE_AREA_INSETS,
+  },
+}));
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
@@ -43,18 +46,29 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 class XmlHttpRequest extends NodeXmlHttpRequest {
   open(method, url, ...args) {
-    global.nodeHelpers.trackFirestoreChannel(url);
+    this.requestUrl = url;
     super.open(method, url, ...args);
   }
 
   /** The Firestore SDK sends an empty string as the body of a GET, which xhr2 warns about. */
   send(body) {
+    global.nodeHelpers.trackListenRequest(this.requestUrl, body);
     super.send(body || null);
   }
 }
 
 Object.assign(global, global.nodeHelpers.fetchGlobals, { XMLHttpRequest: XmlHttpRequest });
+// WebChannel's closing beacon is dropped, so that removeTrackedListeners can still use the session.
+global.navigator = { ...global.navigator, sendBeacon: () => true };
 AppState.addEventListener = (_eventName, listener) => addDeviceListener('appState', listener);
+const storeEntries = AsyncStorage.multiSet.getMockImplementation();
+AsyncStorage.multiSet.mockImplementation(async (entries) => {
+  if (entries.some(([key]) => fakeDevice.failingKeyPattern?.test(key))) {
+    throw new Error('database or disk is full');
+  }
+  return storeEntries(entries);
+});
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {

@@ -3,30 +3,30 @@ import { test as baseTest, expect } from '@playwright/test';
 import { getAdminClient } from '../../../dev/seed/adminClient.mjs';
 import { hashKey } from '../../../functions/src/hashKey.js';
 import { createAccount, deleteCreatedRecords } from '../accounts.mjs';
-import { terminateFirestoreChannels, trackFirestoreChannel } from '../firestoreChannels.mjs';
+import { removeTrackedListeners, trackListenRequest } from '../firestoreListeners.mjs';
 import { readSignInCode } from '../inbox.mjs';
 
 export { expect } from '@playwright/test';
 export { createAccount, createEmail } from '../accounts.mjs';
 export * from '../fixtures.mjs';
 
-function trackChannels(context) {
-  context.on('request', (request) => trackFirestoreChannel(request.url()));
+function trackListeners(context) {
+  context.on('request', (request) => trackListenRequest(request.url(), request.postData()));
 }
 
 export const test = baseTest.extend({
   async context({ context }, provideFixture) {
-    trackChannels(context);
+    trackListeners(context);
     await provideFixture(context);
     await context.close();
-    await terminateFirestoreChannels();
+    await removeTrackedListeners();
     await deleteCreatedRecords();
   },
 
   /** A phone-sized page in a second browser profile. */
   async phonePage({ browser }, provideFixture) {
     const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
-    trackChannels(page.context());
+    trackListeners(page.context());
     await provideFixture(page);
     await page.close();
   },
@@ -69,13 +69,8 @@ export async function signOut(page) {
   await getButton(page, 'Yes, sign out').click();
 }
 
-/** Replaces each `:name` in `path` with the stored id of the fixture `name`. */
-export function resolvePath(account, path) {
-  return path.replace(/:([\w-]+)/g, (_match, fixtureId) => account.getId(fixtureId));
-}
-
 export async function openAs(page, account, path = '/') {
-  await page.goto(resolvePath(account, path));
+  await page.goto(account.resolvePath(path));
   await signInWithCode(page, account.email);
 }
 

@@ -1,4 +1,4 @@
-import { createAccount, getButton, resolvePath, signInWithCode } from './index.mjs';
+import { createAccount, getButton, signInWithCode } from './index.mjs';
 import { createScenarioAccount } from './scenarioAccount.mjs';
 
 const FIRESTORE_URL_PATTERN = /google\.firestore/;
@@ -111,7 +111,7 @@ const OTHER_STEPS = [
 
 async function runSteps(page, account, steps, onScreen) {
   for (const [name, path, readyText, ...actions] of steps) {
-    if (path) await page.goto(resolvePath(account, path));
+    if (path) await page.goto(account.resolvePath(path));
     for (const runAction of actions) await runAction(page);
     await page.getByText(readyText).filter({ visible: true }).first().waitFor();
     await onScreen(name);

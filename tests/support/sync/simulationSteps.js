@@ -5,6 +5,7 @@ import { buildCloneProcedureChanges } from '../../../src/domain/cloning';
 import { buildDeleteChanges, buildRestoreChanges } from '../../../src/domain/deletion';
 import { buildExport } from '../../../src/domain/exportFormat';
 import { buildLinkChanges, buildUnlinkChanges } from '../../../src/domain/links';
+import { getPlanContext } from '../../../src/features/data-import/applyImportPlan';
 import { planBackupImport } from '../../../src/features/data-import/backup/planBackupImport';
 import { readJsonBackup } from '../../../src/features/data-import/backup/readBackup';
 
@@ -104,10 +105,7 @@ function exportData({ device, exportTexts }) {
 async function importData({ device: { store }, exportTexts }, { firstIndex }) {
   if (exportTexts.length === 0) return;
   const backup = readJsonBackup(Buffer.from(pickItem(exportTexts, firstIndex)));
-  const { items } = await planBackupImport(backup, {
-    records: store.getState().records,
-    ownerId: store.ownerId,
-  });
+  const { items } = await planBackupImport(backup, getPlanContext(store));
   store.commitMutations(items.map(({ changes }) => changes));
 }
 

@@ -10,10 +10,7 @@ import { Logo } from '../../../shared/components/Logo';
 import { useIsWideLayout } from '../../../shared/hooks/useIsWideLayout';
 import { KeyboardAwareScrollView } from '../../../shared/layout/keyboard';
 import { ScreenTitle } from '../../../shared/layout/ScreenTitle';
-import { createThemedStyles, radii, spacing } from '../../../shared/theme';
-
-// Keeps the button under the focused field above the keyboard.
-const KEYBOARD_CLEARANCE = 120;
+import { createThemedStyles, KEYBOARD_CLEARANCE, radii, spacing } from '../../../shared/theme';
 
 export function SignInLayout({ children }) {
   const styles = useStyles();

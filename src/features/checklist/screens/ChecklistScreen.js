@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { selectSurgeonsByIds } from '../../../domain/selectors';
 import { joinDetails } from '../../../domain/text';
 import { formatDateTime } from '../../../services/dateFormat';
-import { useCollection, useLocalState, useRecord } from '../../../services/hooks';
+import { useCollection, useIsCollectionLoaded, useRecord } from '../../../services/hooks';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
@@ -88,9 +88,7 @@ function Checklist({ procedure, appointmentId }) {
 export function ChecklistScreen({ route }) {
   const { procedureId, appointmentId } = route.params;
   // The checklist chooses its case from the appointments when it opens.
-  const areAppointmentsLoaded = useLocalState((state) =>
-    state.loadedCollections.includes('appointments'),
-  );
+  const areAppointmentsLoaded = useIsCollectionLoaded('appointments');
   return (
     <RecordGuard collection="procedures" recordId={procedureId}>
       {(procedure) =>

@@ -5,6 +5,7 @@ import { zipSync } from 'fflate';
 import { createOfflineStore, importFile, readFileContent } from '../../../../tests/support/imports';
 import { buildUpdateChanges } from '../../../domain/changes';
 import { buildExport } from '../../../domain/exportFormat';
+import { selectDrafts } from '../../../services/store/stateSelectors';
 import { listPendingItems } from '../applyImportPlan';
 import { listZipPaths } from '../unzip';
 
@@ -57,14 +58,48 @@ test.each([EXPORT.account.id, 'other'])(
   },
 );
 
+describe('an export with text over its limit', () => {
+  const draft = {
+    text: 'x'.repeat(10_001),
+    savedText: '',
+    baseUpdatedAt: null,
+    needsRevision: false,
+  };
+  const draftName = `surgeons/${EXPORT.records.surgeons[0].id}/generalPreferences`;
+  const exportText = JSON.stringify({
+    ...EXPORT,
+    drafts: { [draftName]: draft, pastedNotes: 'Knee' },
+  });
+  let store;
+
+  beforeEach(() => {
+    store = createOfflineStore('other');
+  });
+
+  test('restores it as a draft of the same field', async () => {
+    await importFile(store, 'export.json', exportText);
+
+    const [{ id }] = listRecords(store, 'surgeons');
+    expect(selectDrafts(store.getState())).toEqual({
+      [`surgeons/${id}/generalPreferences`]: draft,
+    });
+  });
+
+  test('does not restore it over a newer edit', async () => {
+    await importExport(store);
+    const [surgeon] = listRecords(store, 'surgeons');
+    store.commitChanges(buildUpdateChanges('surgeons', surgeon, { generalPreferences: 'Short' }));
+
+    await importFile(store, 'export.json', exportText);
+
+    expect(selectDrafts(store.getState())).toEqual({});
+  });
+});
+
 test.each([
   ['other JSON', '[]', 'isn’t a Scrubfolio export'],
   ['a newer version', JSON.stringify({ ...EXPORT, version: 2 }), 'from a newer Scrubfolio'],
-  [
-    'an invalid record',
-    EXPORT_TEXT.replace('"Ortiz"', '""'),
-    'damaged at records › surgeons › 0 › lastName',
-  ],
+  ['an invalid record', EXPORT_TEXT.replace('"Ortiz"', '""'), 'damaged at surgeons › 0 › lastName'],
   ['a truncated file', EXPORT_TEXT.slice(0, 200), 'damaged'],
 ])('refuses %s', async (_name, text, expectedMessage) => {
   await expect(readFileContent('export.json', text)).rejects.toThrow(expectedMessage);

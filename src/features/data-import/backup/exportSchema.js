@@ -21,6 +21,7 @@ const createInteger = (minimum, maximum) => z.number().int().min(minimum).max(ma
 const id = z.string().regex(/^[\w-]{1,200}$/);
 const optionalId = z.nullable(id);
 const time = z.string().datetime({ offset: true }).transform(Date.parse);
+const fieldTimestamp = z.string().regex(/^00\d{13}-\w{1,32}$/);
 const requiredName = createText(MAX_TITLE_LENGTH).min(1);
 const shortText = createText(MAX_SHORT_TEXT_LENGTH);
 const code = z.string().regex(CODE_PATTERN);
@@ -35,7 +36,7 @@ function createRecordSchema(collection, shape) {
     createdAt: time,
     deleted: z.boolean(),
     purgedAt: z.nullable(time),
-    fieldUpdatedAt: z.record(z.string(), z.string().regex(/^00\d{13}-\w{1,32}$/)),
+    fieldUpdatedAt: z.record(z.string(), fieldTimestamp),
     ...mapValues(topLevelTextFields, ({ maxLength }) => createText(maxLength)),
     ...shape,
   });
@@ -101,8 +102,20 @@ const RECORD_SCHEMAS = {
   ),
 };
 
+/** Text over its field's limit. Any other draft, such as a form's, parses to null. */
+const fieldDraftSchema = z
+  .object({
+    text: z.string(),
+    savedText: z.string(),
+    baseUpdatedAt: z.nullable(fieldTimestamp),
+    needsRevision: z.boolean(),
+  })
+  .nullable()
+  .catch(null);
+
 /** Accepts only what the Firestore rules accept, and drops every field that is not imported. */
 export const exportSchema = z.object({
   account: z.object({ id }),
   records: z.object(mapValues(RECORD_SCHEMAS, (schema) => z.array(schema))),
+  drafts: z.record(z.string(), fieldDraftSchema).default({}),
 });

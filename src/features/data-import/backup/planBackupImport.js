@@ -3,13 +3,14 @@ import memoize from 'lodash/memoize';
 import omit from 'lodash/omit';
 
 import { buildUpdateChanges } from '../../../domain/changes';
-import { COLLECTION_NAMES, createBlankRecord } from '../../../domain/collections';
+import { COLLECTION_NAMES, COLLECTIONS, createBlankRecord } from '../../../domain/collections';
 import { createFieldTimestamp } from '../../../domain/fieldTimestamp';
 import { buildLinkChanges } from '../../../domain/links';
 import { formatRecordTitle } from '../../../domain/recordTitle';
 import { buildReplacedTextRevisions } from '../../../domain/revisions';
 import { flattenSections } from '../../../domain/sections';
 import { formatCount } from '../../../domain/text';
+import { DRAFT_PREFIX } from '../../../services/store/storageLayout';
 import { mapInTimeSlices } from '../../../shared/utils/timeSlicing';
 import { deriveAvailableId } from '../deriveRecordId';
 
@@ -66,12 +67,23 @@ function buildRecordChanges(collection, source, target, { mapId, exportedSurgeon
   return [...fieldChanges, ...linkChanges, ...buildReplacedTextRevisions(target, fieldChanges)];
 }
 
-function getStatus(source, target, changes) {
+/** Returns a `[deviceValueName, draft]` for each exported draft whose field has no newer edit or draft. */
+function listDrafts(collection, source, target, { drafts, deviceValues }) {
+  return Object.keys(COLLECTIONS[collection].textFields).flatMap((field) => {
+    const draft = drafts[`${collection}/${source.id}/${field}`];
+    const name = `${DRAFT_PREFIX}${collection}/${target.id}/${field}`;
+    const hasNewerEdit =
+      target.fieldUpdatedAt[field] > (source.fieldUpdatedAt[field] ?? OLDEST_TIMESTAMP);
+    return draft && !hasNewerEdit && !(name in deviceValues) ? [[name, draft]] : [];
+  });
+}
+
+function getStatus(source, target, { changes, drafts }) {
   if (target.createdAt === null) return 'new';
   if (target.deleted && !source.deleted && !changes.some(({ field }) => field === 'deleted')) {
     return 'deleted';
   }
-  return changes.length > 0 ? 'updated' : 'unchanged';
+  return changes.length + drafts.length > 0 ? 'updated' : 'unchanged';
 }
 
 /** Plans the import of `backup` into `context.records`, as planSpreadsheetImport does for a table. */
@@ -85,13 +97,18 @@ export async function planBackupImport(backup, context) {
     const target =
       context.records[collection].get(id) ?? createBlankRecord(collection, id, context.ownerId);
     const changes = buildRecordChanges(collection, source, target, { mapId, exportedSurgeonIds });
+    const drafts = listDrafts(collection, source, target, {
+      drafts: backup.data.drafts,
+      deviceValues: context.deviceValues,
+    });
     const needsFile = target.uploadState === 'pending' && backup.hasPhoto(source.id);
     return {
       id,
       collection,
       changes,
+      drafts,
       title: formatRecordTitle(collection, source),
-      status: getStatus(source, target, changes),
+      status: getStatus(source, target, { changes, drafts }),
       isHidden: source.deleted || collection === 'revisions',
       readPhoto: needsFile ? () => backup.readPhoto(source.id) : undefined,
     };

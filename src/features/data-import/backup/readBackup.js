@@ -1,3 +1,5 @@
+import without from 'lodash/without';
+
 import {
   ARCHIVE_JSON_PATH,
   EXPORT_FORMAT,
@@ -21,7 +23,8 @@ function parseExport(bytes) {
 
   const { data, error } = exportSchema.safeParse(json);
   if (error) {
-    throw new ImportError(`This export is damaged at ${error.issues[0].path.join(' › ')}.`);
+    const location = without(error.issues[0].path, 'records').join(' › ');
+    throw new ImportError(`This export is damaged at ${location}.`);
   }
   return data;
 }

@@ -12,12 +12,8 @@ import { spacing } from '../../../shared/theme';
 import { useToast } from '../../../shared/toasts/ToastProvider';
 import { ProgressCard } from '../../records/components/ProgressCard';
 import { useTask } from '../../records/useTask';
-import { applyImportPlan, listPendingItems } from '../applyImportPlan';
+import { applyImportPlan, getPlanContext, listPendingItems } from '../applyImportPlan';
 import { PlanList } from './PlanList';
-
-function getPlanContext(store) {
-  return { records: store.getState().records, ownerId: store.ownerId };
-}
 
 /** Shows what `planImport(context)` would do, and does it once the user confirms. */
 export function ImportPreview({ planImport, header, onCancel }) {

@@ -47,12 +47,12 @@ function matchKnownHeading(line) {
 
 /**
  * Returns the section that `line` starts, if any, the `text` to keep, and the next `position`:
- * "belowHeading", "inList", "belowLabel" or "free". Only in the last does "Suture scissors" start a
+ * "belowHeading", "inList", "belowLabel" or "betweenSections". Only in the last does "Suture scissors" start a
  * section.
  */
 function classifyLine(line, position) {
   if (line.trim() === '') {
-    return { text: line, position: position === 'belowHeading' ? position : 'free' };
+    return { text: line, position: position === 'belowHeading' ? position : 'betweenSections' };
   }
   const isInList = position === 'belowHeading' || position === 'inList';
   const item = { text: line, position: isInList ? 'inList' : position };
@@ -70,7 +70,9 @@ function classifyLine(line, position) {
   if (isOtherLabel && !isInList) {
     return { sectionKey: FALLBACK_SECTION_KEY, text: line, position: 'belowLabel' };
   }
-  return position === 'free' ? { ...item, sectionKey: findLeadingHeading(line)?.sectionKey } : item;
+  return position === 'betweenSections'
+    ? { ...item, sectionKey: findLeadingHeading(line)?.sectionKey }
+    : item;
 }
 
 /** Sorts pasted notes into `{ title, sections, gloveSize }`. */
@@ -80,13 +82,13 @@ export function parseNotes(pastedText) {
     .split(/\r\n|[\r\n\u2028\u2029]/)
     .map((line) => line.trimEnd());
   const hasTitle =
-    lines[0].length <= MAX_TITLE_LENGTH && !classifyLine(lines[0], 'free').sectionKey;
+    lines[0].length <= MAX_TITLE_LENGTH && !classifyLine(lines[0], 'betweenSections').sectionKey;
   const gloveSize = lines.join('\n').match(GLOVES_PATTERN)?.[1].trim() ?? '';
   const title = hasTitle ? lines.shift().trim() : '';
 
   const linesBySection = mapValues(COLLECTIONS.procedures.defaults.sections, () => []);
   let sectionKey = FALLBACK_SECTION_KEY;
-  let position = 'free';
+  let position = 'betweenSections';
   for (const line of lines) {
     const classification = classifyLine(line, position);
     sectionKey = classification.sectionKey ?? sectionKey;

@@ -1,12 +1,12 @@
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 
-import { buildCreateChanges } from '../../../domain/changes';
 import { COLLECTIONS } from '../../../domain/collections';
 import { MAX_SECTION_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/limits';
-import { buildRelinkChanges } from '../../../domain/links';
+import { buildCreateProcedureChanges } from '../../../domain/procedures';
 import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { createTextSchema, procedureSchema } from '../../../domain/schemas';
 import { flattenSections, SECTIONS } from '../../../domain/sections';
@@ -77,8 +77,11 @@ export function PastePreviewScreen({ navigation }) {
     const procedureId = createRecordId();
     const surgeon = savesGloveSize && store.getRecord('surgeons', surgeonIds[0]);
     store.commitChanges([
-      ...buildCreateChanges('procedures', procedureId, { title, ...flattenSections(sections) }),
-      ...buildRelinkChanges(procedureId, [], surgeonIds),
+      ...buildCreateProcedureChanges(procedureId, {
+        title,
+        surgeonIds,
+        ...flattenSections(sections),
+      }),
       ...(surgeon
         ? buildUpdateChangesWithHistory('surgeons', surgeon, { gloveSize: notes.gloveSize })
         : []),
@@ -111,9 +114,13 @@ export function PastePreviewScreen({ navigation }) {
           name={key}
           label={label}
           multiline
-          inputStyle={{ minHeight: 50 }}
+          inputStyle={styles.section}
         />
       ))}
     </RecordFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { minHeight: 50 },
+});

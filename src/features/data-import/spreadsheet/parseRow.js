@@ -40,7 +40,7 @@ function parseSurgeon(getText, extraPreferences) {
 
 /**
  * Parses one row's filled `cells`, each `{ header, target, text }`, into `{ surgeon, card }`, either
- * of which may be null. Throws an ImportError with the reason for a bad row.
+ * of which may be null. Throws an ImportError with the reason for an invalid row.
  */
 export function parseRow({ cells, hasRowPerItem }) {
   const dateCell = cells.find(({ text }) => ACCIDENTAL_DATE_PATTERN.test(text));

@@ -149,7 +149,15 @@ test('an existing surgeon is reused', async () => {
   expect(listProcedures()).toMatchObject([{ surgeonIds: ['existing'] }]);
 });
 
-test('a second import duplicates nothing and keeps a newer edit', async () => {
+test('a second import duplicates nothing', async () => {
+  await importCsv(CARD_CSV);
+
+  await importCsv(CARD_CSV);
+
+  expect(listCards()).toEqual(EXPECTED_CARDS);
+});
+
+test('a second import keeps a newer edit', async () => {
   await importCsv(CARD_CSV);
   store.commitChanges(
     buildUpdateChanges('procedures', listProcedures()[0], { title: 'TKA', 'sections.sutures': '' }),
@@ -169,7 +177,7 @@ test('a card that was imported and deleted can be imported again', async () => {
   expect(listCards()).toEqual(EXPECTED_CARDS);
 });
 
-test('bad rows are listed with their number and reason, and the others are imported', async () => {
+test('invalid rows are listed with their number and reason, and the others are imported', async () => {
   const { problems } = await importCsv(
     'Surgeon,Procedure,Code\nKim,Hip,\n\nAmy Kim,Knee,\nBo Kim,,\nAmy Kim,Toe,27447-AS',
   );

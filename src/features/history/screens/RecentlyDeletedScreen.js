@@ -1,9 +1,8 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
-import { buildRestoreChanges } from '../../../domain/deletion';
 import { formatRecordTitle } from '../../../domain/recordTitle';
 import { formatDate } from '../../../services/dateFormat';
-import { useCollection, useLocalState, useLocalStore } from '../../../services/hooks';
+import { useCollection, useLocalState } from '../../../services/hooks';
 import { Button } from '../../../shared/components/Button';
 import { GroupedList } from '../../../shared/components/GroupedList';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -13,20 +12,20 @@ import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { useToast } from '../../../shared/toasts/ToastProvider';
 import { CollectionEmptyState } from '../../records/components/CollectionEmptyState';
 import { RECORD_TYPES } from '../../records/recordTypes';
+import { useRestoreRecord } from '../../records/useRestoreRecord';
 import { describeRestore, selectRecentlyDeleted } from '../recentlyDeleted';
 
 const RETENTION_MESSAGE =
   'What you delete can be restored for 30 days. Photos are erased after 22 hours.';
 
 function DeletedRecordRow({ collection, record }) {
-  const store = useLocalStore();
+  const restoreRecord = useRestoreRecord(collection);
   const showToast = useToast();
   const restoreDescription = describeRestore(record, useCollection('photos'));
   const title = formatRecordTitle(collection, record);
 
-  function restoreRecord() {
-    store.commitChanges(buildRestoreChanges(collection, record));
-    showToast({ message: `Restored ${title}` });
+  function handleRestore() {
+    if (restoreRecord(record.id)) showToast({ message: `Restored ${title}` });
   }
 
   return (
@@ -39,7 +38,7 @@ function DeletedRecordRow({ collection, record }) {
           variant="text"
           label="Restore"
           aria-label={`Restore ${title}`}
-          onPress={restoreRecord}
+          onPress={handleRestore}
         />
       }
     />

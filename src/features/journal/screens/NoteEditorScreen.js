@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildCreateChanges, buildUpdateChanges } from '../../../domain/changes';
 import { formatDate } from '../../../services/dateFormat';
-import { useLocalState, useLocalStore, useRecord } from '../../../services/hooks';
+import { useIsCollectionLoaded, useLocalStore, useRecord } from '../../../services/hooks';
 import { useMenuAction } from '../../../shared/dialogs/useMenuAction';
 import { KeyboardAvoidingView, useIsKeyboardVisible } from '../../../shared/layout/keyboard';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
@@ -72,7 +72,7 @@ function NoteEditor({ noteId, note, initialLinks }) {
 export function NoteEditorScreen({ route }) {
   const { noteId, isNew } = route.params;
   const note = useRecord('journalNotes', noteId);
-  const isLoaded = useLocalState((state) => state.loadedCollections.includes('journalNotes'));
+  const isLoaded = useIsCollectionLoaded('journalNotes');
   const isEditable = note ? !note.deleted : isNew && isLoaded;
   if (!isEditable) return <UnavailableRecordScreen collection="journalNotes" record={note} />;
 

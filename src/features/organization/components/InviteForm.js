@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { emailSchema } from '../../../domain/schemas';
-import { useServices } from '../../../services/hooks';
+import { useDeviceValue, useLocalStore, useServices } from '../../../services/hooks';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
@@ -14,9 +14,14 @@ import { spacing } from '../../../shared/theme';
 import { splitAddresses } from '../splitAddresses';
 import { REFUSAL_MESSAGES } from '../useMembershipAction';
 
+/** The device value that keeps the list when the user leaves the screen. */
+const TYPED_ADDRESSES_NAME = 'typedInvitationAddresses';
+
 export function InviteForm({ onInvited }) {
   const { callFunction } = useServices();
-  const [text, setText] = useState('');
+  const store = useLocalStore();
+  const text = useDeviceValue(TYPED_ADDRESSES_NAME) ?? '';
+  const setText = (newText) => store.setDeviceValue(TYPED_ADDRESSES_NAME, newText || null);
   const [results, setResults] = useState([]);
   const [isSending, setIsSending] = useState(false);
 

@@ -8,8 +8,8 @@ import { Badge } from '../../../shared/components/Badge';
 import { WrappingRow } from '../../../shared/components/WrappingRow';
 import { useNow } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
+import { ASSISTANT_POLICY_ROWS, STATE_BADGES } from '../labels';
 import { usePayabilityState } from '../usePayabilityCheck';
-import { ASSISTANT_POLICY_ROWS, STATE_BADGES } from '../wording';
 
 function ResultBadges({ result, showsDate }) {
   const now = useNow();

@@ -13,7 +13,7 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { useNow } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
-import { ASSISTANT_POLICY_ROWS, describeResult, STATE_BADGES } from '../wording';
+import { ASSISTANT_POLICY_ROWS, describeResult, STATE_BADGES } from '../labels';
 
 export function PayabilityResult({ result }) {
   const now = useNow();

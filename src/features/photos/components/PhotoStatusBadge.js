@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE } from '../../../shared/theme';
 const STATUS_BADGES = {
   pending: { label: 'Pending', icon: CloudUpload, tone: 'warning' },
   uploading: { label: 'Uploading', icon: CloudUpload, tone: 'info' },
-  elsewhere: { label: 'On its way', icon: CloudDownload, tone: 'info' },
+  remotePending: { label: 'On its way', icon: CloudDownload, tone: 'info' },
   failed: { label: 'Retry', icon: RefreshCw, tone: 'danger', retryLabel: 'Upload failed. Retry' },
   notDownloaded: {
     label: 'Not loaded',
@@ -21,7 +21,7 @@ const STATUS_BADGES = {
   },
 };
 
-/** Sits in a photo's top corner and shows a `status` from usePhotoFile, unless all is well. */
+/** Renders a `status` from usePhotoFile over a photo's corner, unless it is "ready" or "loading". */
 export function PhotoStatusBadge({ status, onRetry }) {
   if (!(status in STATUS_BADGES)) return null;
   const { retryLabel, ...badgeProps } = STATUS_BADGES[status];

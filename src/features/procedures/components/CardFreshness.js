@@ -3,7 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 
-import { buildUpdateChanges, getLastEditedAt } from '../../../domain/changes';
+import { getLastEditedAt } from '../../../domain/changes';
+import { buildConfirmationChanges } from '../../../domain/procedures';
 import { formatDate } from '../../../services/dateFormat';
 import { useLocalStore } from '../../../services/hooks';
 import { Badge } from '../../../shared/components/Badge';
@@ -22,7 +23,7 @@ export function CardFreshness({ procedure }) {
   );
 
   function confirmCard() {
-    store.commitChanges(buildUpdateChanges('procedures', procedure, { confirmedAt: Date.now() }));
+    store.commitChanges(buildConfirmationChanges(procedure));
   }
 
   if (lastReviewedAt < subMonths(now, STALE_AFTER_MONTHS).getTime()) {

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { GroupedList } from '../../../shared/components/GroupedList';
 import { WrappingRow } from '../../../shared/components/WrappingRow';
 import { spacing } from '../../../shared/theme';
-import { STATE_BADGES } from '../../payability/wording';
+import { STATE_BADGES } from '../../payability/labels';
 import { buildSurgeonOption } from '../../records/recordOptions';
 
 const PAYABILITY_OPTIONS = ['payable', 'notPayable', 'notFound', 'unknown', 'error'].map(
@@ -19,13 +19,14 @@ const PAYABILITY_OPTIONS = ['payable', 'notPayable', 'notFound', 'unknown', 'err
 );
 
 export function FilteredProcedureList({ procedures }) {
-  const [surgeonId, setSurgeonId] = useState(null);
+  const [chosenSurgeonId, setSurgeonId] = useState(null);
   const [payability, setPayability] = useState(null);
   const surgeons = useCollection('surgeons');
   const surgeonOptions = useMemo(
     () => selectSortedSurgeons(surgeons).map(buildSurgeonOption),
     [surgeons],
   );
+  const surgeonId = surgeons.get(chosenSurgeonId)?.deleted ? null : chosenSurgeonId;
   const items = procedures.filter(
     (procedure) =>
       (surgeonId === null || procedure.surgeonIds.includes(surgeonId)) &&

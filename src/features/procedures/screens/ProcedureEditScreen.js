@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { buildCreateChanges } from '../../../domain/changes';
 import { buildRelinkChanges } from '../../../domain/links';
 import { buildResultResetChanges } from '../../../domain/payability';
+import { buildCreateProcedureChanges } from '../../../domain/procedures';
 import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { procedureSchema } from '../../../domain/schemas';
 import { createRecordId } from '../../../services/createRecordId';
@@ -19,12 +19,9 @@ function ProcedureForm({ procedure, surgeonId }) {
   const store = useLocalStore();
   const checkPayability = usePayabilityCheck();
 
-  function createProcedure({ values: { surgeonIds, ...values } }) {
+  function createProcedure({ values }) {
     const procedureId = createRecordId();
-    store.commitChanges([
-      ...buildCreateChanges('procedures', procedureId, values),
-      ...buildRelinkChanges(procedureId, [], surgeonIds),
-    ]);
+    store.commitChanges(buildCreateProcedureChanges(procedureId, values));
     checkPayability(procedureId);
     navigation.replace('ProcedureCard', { procedureId });
   }

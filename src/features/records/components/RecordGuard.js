@@ -3,28 +3,29 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Fragment } from 'react';
 
-import { buildRestoreChanges } from '../../../domain/deletion';
 import { formatRecordTitle } from '../../../domain/recordTitle';
-import { useIsCollectionComplete, useLocalStore, useRecord } from '../../../services/hooks';
+import { useIsCollectionComplete, useRecord } from '../../../services/hooks';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { PlainScreen } from '../../../shared/layout/PlainScreen';
 import { RECORD_TYPES } from '../recordTypes';
+import { useRestoreRecord } from '../useRestoreRecord';
 import { FirstSyncState } from './FirstSyncState';
 
 function UnavailableRecord({ collection, record }) {
-  const store = useLocalStore();
+  const restoreRecord = useRestoreRecord(collection);
   const isComplete = useIsCollectionComplete(collection);
   const { noun } = RECORD_TYPES[collection];
 
   if (record) {
-    const restoreRecord = () => store.commitChanges(buildRestoreChanges(collection, record));
     return (
       <EmptyState
         icon={Trash2}
         title={`This ${noun} was deleted`}
         message={`“${formatRecordTitle(collection, record)}” was deleted here or on another device.`}
         actions={
-          record.purgedAt ? [] : [{ label: 'Restore', icon: RotateCcw, onPress: restoreRecord }]
+          record.purgedAt
+            ? []
+            : [{ label: 'Restore', icon: RotateCcw, onPress: () => restoreRecord(record.id) }]
         }
       />
     );

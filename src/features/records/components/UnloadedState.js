@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { SkeletonList } from '../../../shared/components/SkeletonList';
 
-/** Stands in for a reply of useCachedFunction that this device has never had. */
+/** The placeholder for a reply of useCachedFunction that is not cached yet. */
 export function UnloadedState({ hasFailed, onRetry }) {
   if (!hasFailed) return <SkeletonList />;
   return (

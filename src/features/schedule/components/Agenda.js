@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getEndAt, selectUpcomingAppointments } from '../../../domain/appointments';
 import { formatCount, joinDetails } from '../../../domain/text';
@@ -8,6 +9,9 @@ import { GroupedList } from '../../../shared/components/GroupedList';
 import { ListRow } from '../../../shared/components/ListRow';
 import { buildAgenda, getDayStart } from '../agenda';
 import { AppointmentRow } from './AppointmentRow';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { areNotificationsSupported } from '../../../services/device/notifications';
+import { spacing } from '../../../shared/theme';
 
 const FREE_DAY_ITEM = { id: 'freeDay' };
 
@@ -23,7 +27,9 @@ function buildGroup({ day, appointments }, today) {
 
 export function Agenda({ appointments, firstDay, now, onAdd }) {
   const today = getDayStart(now);
-  const [nextCase] = selectUpcomingAppointments(appointments, now);
+  const upcomingCases = selectUpcomingAppointments(appointments, now);
+  const [nextCase] = upcomingCases;
+  const hasReminder = upcomingCases.some(({ reminderMin }) => reminderMin !== null);
   const groups = useMemo(
     () => buildAgenda(appointments, firstDay).map((agendaDay) => buildGroup(agendaDay, today)),
     [appointments, firstDay, today],
@@ -45,5 +51,16 @@ export function Agenda({ appointments, firstDay, now, onAdd }) {
     );
   }
 
-  return <GroupedList key={firstDay} groups={groups} renderItem={renderItem} hasSeparateCards />;
+  return (
+    <>
+      {areNotificationsSupported && hasReminder && (
+        <ReminderPermissionNotice style={styles.notice} />
+      )}
+      <GroupedList key={firstDay} groups={groups} renderItem={renderItem} hasSeparateCards />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

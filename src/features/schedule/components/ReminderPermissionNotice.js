@@ -13,7 +13,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { syncReminders } from '../useScheduleDeviceSync';
 
 /** Asks for the permission that a reminder needs, and says so for as long as it is denied. */
-export function ReminderPermissionNotice() {
+export function ReminderPermissionNotice({ style }) {
   const store = useLocalStore();
   const [isGranted, setIsGranted] = useState(true);
 
@@ -28,12 +28,16 @@ export function ReminderPermissionNotice() {
     return () => subscription.remove();
   }, [store]);
 
-  if (isGranted) return null;
+  return isGranted ? null : <NotificationsOffNotice style={style} />;
+}
+
+export function NotificationsOffNotice({ style }) {
   return (
     <Notice
+      style={style}
       tone="warning"
       icon={BellOff}
-      title="This reminder can’t reach you."
+      title="Reminders can’t reach you."
       message="Notifications are turned off for Scrubfolio."
       actions={[{ label: 'Open settings', onPress: openSystemSettings }]}
     />

@@ -4,12 +4,13 @@ import { z } from 'zod/v3';
 import { MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { createTextSchema } from '../../../domain/schemas';
 import { useSession } from '../../../services/hooks';
+import { UNSENT_DISPLAY_NAME } from '../../../services/store/storageLayout';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { RecordFormScreen } from '../../records/components/RecordFormScreen';
 import { useRecordForm } from '../../records/useRecordForm';
-import { UNSENT_DISPLAY_NAME, useDisplayName } from '../displayName';
+import { useDisplayName } from '../displayName';
 
 const profileSchema = z.object({ displayName: createTextSchema(MAX_TITLE_LENGTH) });
 

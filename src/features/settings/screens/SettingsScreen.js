@@ -31,7 +31,7 @@ export function SettingsScreen({ navigation }) {
   const membership = useCachedFunction('getMembership').reply;
   const syncStatus = useSyncStatus();
   const confirmSignOut = useSignOut();
-  const createOpener = (routeName) => () => navigation.navigate(routeName);
+  const createNavigationHandler = (routeName) => () => navigation.navigate(routeName);
 
   return (
     <PlainScreen title="Settings">
@@ -43,30 +43,34 @@ export function SettingsScreen({ navigation }) {
             }
             title={displayName || 'Add your name'}
             subtitle={email}
-            onPress={createOpener('Profile')}
+            onPress={createNavigationHandler('Profile')}
           />
-          <ListRow icon={KeyRound} title="Passkeys" onPress={createOpener('Passkeys')} />
+          <ListRow icon={KeyRound} title="Passkeys" onPress={createNavigationHandler('Passkeys')} />
           <ListRow
             icon={Building2}
             tone="admin"
             title="Organization"
             subtitle={membership?.organization?.name}
-            onPress={createOpener('Organization')}
+            onPress={createNavigationHandler('Organization')}
           />
           {hasExactAlarmSetting && <ExactAlarmRow />}
         </RowGroup>
         <SectionHeader title="Sync" />
         <RowGroup>
-          <ListRow {...syncStatus} onPress={createOpener('SyncStatus')} />
+          <ListRow {...syncStatus} onPress={createNavigationHandler('SyncStatus')} />
         </RowGroup>
         <SectionHeader title="Your data" />
         <RowGroup>
-          <ListRow icon={Download} title="Export all data" onPress={createOpener('Export')} />
-          <ListRow icon={FileInput} title="Import" onPress={createOpener('Import')} />
+          <ListRow
+            icon={Download}
+            title="Export all data"
+            onPress={createNavigationHandler('Export')}
+          />
+          <ListRow icon={FileInput} title="Import" onPress={createNavigationHandler('Import')} />
           <ListRow
             icon={ArchiveRestore}
             title="Recently deleted"
-            onPress={createOpener('RecentlyDeleted')}
+            onPress={createNavigationHandler('RecentlyDeleted')}
           />
         </RowGroup>
         <SectionHeader title="Appearance" />
@@ -77,7 +81,7 @@ export function SettingsScreen({ navigation }) {
             icon={Trash2}
             tone="danger"
             title="Delete account"
-            onPress={createOpener('DeleteAccount')}
+            onPress={createNavigationHandler('DeleteAccount')}
           />
         </RowGroup>
         <AppText variant="secondary" color="textSecondary" style={styles.version}>

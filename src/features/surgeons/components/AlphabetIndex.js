@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
@@ -15,6 +15,7 @@ const STEPS = { increment: 1, decrement: -1, ArrowDown: 1, ArrowUp: -1 };
 export function AlphabetIndex({ onSelectLetter }) {
   const [letterHeight, setLetterHeight] = useState(LETTER_HEIGHT);
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const stripTopRef = useRef(0);
   const labelInterval = Math.ceil(MIN_LEGIBLE_LETTER_HEIGHT / letterHeight);
 
   function selectIndex(index) {
@@ -23,8 +24,16 @@ export function AlphabetIndex({ onSelectLetter }) {
     onSelectLetter(INDEX_LETTERS[letterIndex]);
   }
 
-  const handleTouch = ({ nativeEvent }) =>
-    selectIndex(Math.floor(nativeEvent.locationY / letterHeight));
+  // During a move, Android's locationY is relative to whichever view is under the finger.
+  function handleTouchMove({ nativeEvent }) {
+    selectIndex(Math.floor((nativeEvent.pageY - stripTopRef.current) / letterHeight));
+  }
+
+  function handleTouchStart(event) {
+    stripTopRef.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    handleTouchMove(event);
+  }
+
   const handleStep = (stepName) =>
     stepName in STEPS && selectIndex(selectedIndex + STEPS[stepName]);
 
@@ -47,8 +56,8 @@ export function AlphabetIndex({ onSelectLetter }) {
         }
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleTouch}
-        onResponderMove={handleTouch}
+        onResponderGrant={handleTouchStart}
+        onResponderMove={handleTouchMove}
         style={styles.strip}
       >
         {INDEX_LETTERS.map((letter, letterIndex) => (

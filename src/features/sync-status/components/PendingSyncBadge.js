@@ -1,9 +1,10 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import { Badge } from '../../../shared/components/Badge';
-import { usePendingCount } from '../useSyncStatus';
+import { useUnsyncedItems } from '../useUnsyncedItems';
 
 export function PendingSyncBadge() {
-  const isPending = usePendingCount() > 0;
-  return isPending ? <Badge icon={CloudUpload} label="Pending sync" tone="warning" /> : null;
+  const { failedItems, pendingItems } = useUnsyncedItems();
+  if (failedItems.length + pendingItems.length === 0) return null;
+  return <Badge icon={CloudUpload} label="Pending sync" tone="warning" />;
 }

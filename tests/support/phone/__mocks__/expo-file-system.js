@@ -40,6 +40,7 @@ export class File {
   }
 
   open() {
+    if (this.uri.startsWith('content:')) throw new Error(`A handle on ${this.uri} is unreliable`);
     let offset = 0;
     return {
       readBytes: (length) => this.bytesSync().slice(offset, (offset += length)),
@@ -55,8 +56,12 @@ export class File {
     return Buffer.from(this.bytesSync()).toString('base64');
   }
 
-  async move(destination) {
+  async copy(destination) {
     destination.write(this.bytesSync());
+  }
+
+  async move(destination) {
+    await this.copy(destination);
     this.delete();
   }
 

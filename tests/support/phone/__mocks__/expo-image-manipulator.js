@@ -5,7 +5,8 @@ import { fakeDevice } from '../fakeDevice';
 export const SaveFormat = { JPEG: 'jpeg' };
 
 function createImage(size) {
-  async function saveAsync() {
+  async function saveAsync(options) {
+    fakeDevice.imageSaveOptions = options;
     const uri = `file:///cache/${uniqueId('manipulated')}.jpg`;
     fakeDevice.files.set(uri, new Uint8Array([0xff, 0xd8, 0xff, 0xd9]));
     return { uri, ...size };
