@@ -1,3 +1,4 @@
+import { scaleText } from './scaleText.mjs';
 import { test } from '../support/portal/index.mjs';
 import { SCREEN_SCENARIOS } from '../support/portal/screenScenarios.mjs';
 
@@ -7,6 +8,8 @@ const LAYOUTS = [
   [390, 844, 'light'],
   [390, 844, 'dark'],
   [1440, 900, 'light'],
+  [1440, 900, 'dark'],
+  [390, 844, 'light', 2],
 ];
 
 /** Runs in the page. Photos show a placeholder icon, and no image, while they load. */
@@ -17,8 +20,10 @@ function arePhotosLoaded() {
   );
 }
 
-for (const [width, height, colorScheme] of LAYOUTS) {
-  test.describe(`${width} wide, ${colorScheme}`, () => {
+for (const [width, height, colorScheme, fontScale = 1] of LAYOUTS) {
+  const layoutName = `${width}-${colorScheme}${fontScale > 1 ? '-large-text' : ''}`;
+
+  test.describe(layoutName, () => {
     test.use({ viewport: { width, height }, colorScheme, deviceScaleFactor: width < 1024 ? 2 : 1 });
 
     for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
@@ -28,9 +33,10 @@ for (const [width, height, colorScheme] of LAYOUTS) {
         await runScenario(page, async (screenName) => {
           await page.mouse.move(0, 0);
           await page.waitForFunction(arePhotosLoaded);
+          if (fontScale > 1) await page.evaluate(scaleText, fontScale);
           await page.screenshot({
             animations: 'disabled',
-            path: `.cache/screenshots/${width}-${colorScheme}/${screenName}.png`,
+            path: `.cache/screenshots/${layoutName}/${screenName}.png`,
           });
         });
       });

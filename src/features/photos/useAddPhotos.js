@@ -19,11 +19,7 @@ export function useAddPhotos(procedureId) {
 
   async function takePhotoIfPermitted() {
     if (await requestCameraPermission()) return takePhoto();
-    await showPermissionDialog({
-      title: 'Camera access is off',
-      message:
-        'Allow the camera in your phone’s settings to photograph a setup, or choose a photo from the gallery.',
-    });
+    await showPermissionDialog('camera');
     return [];
   }
 

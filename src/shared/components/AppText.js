@@ -1,9 +1,15 @@
-import { Text } from 'react-native';
+import mapValues from 'lodash/mapValues';
+import { StyleSheet, Text } from 'react-native';
 
-import { typography, useTheme } from '../theme';
+import { createThemedStyles, typography } from '../theme';
 
 /** `variant` names a typography token and `color` a colour token. */
 export function AppText({ variant = 'body', color = 'text', style, ...props }) {
-  const { colors } = useTheme();
-  return <Text style={[typography[variant], { color: colors[color] }, style]} {...props} />;
+  const colorStyles = useColorStyles();
+  return <Text style={[variantStyles[variant], colorStyles[color], style]} {...props} />;
 }
+
+const variantStyles = StyleSheet.create(typography);
+const useColorStyles = createThemedStyles(({ headerGradient, ...colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);

@@ -13,6 +13,7 @@ export function Button({
   tone = 'accent',
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -30,7 +31,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon icon={icon} color={color} size={isText ? 16 : 20} />}
-      <AppText variant={isText ? 'secondaryStrong' : 'rowTitle'} color={color} style={styles.label}>
+      <AppText
+        variant={isText ? 'secondaryStrong' : 'rowTitle'}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '../theme';
 
-export function ProgressBar({ label, value, maximum, tone = 'accent', style }) {
+export function ProgressBar({ label, value, maximum, tone = 'progress', style }) {
   const { colors } = useTheme();
   const width = `${(100 * value) / Math.max(maximum, 1)}%`;
   return (

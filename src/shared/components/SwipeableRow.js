@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -8,12 +8,21 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
+const ACTION_WIDTH = 76;
+
 /** A ListRow that reveals `actions` when swiped to the left. */
 export function SwipeableRow({ actions, onPress, ...props }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const isOpenRef = useRef(false);
+  // Most rows are never swiped, so their actions are not mounted until then.
+  const [wasSwiped, setWasSwiped] = useState(false);
+
+  function handleSwipeStart() {
+    isOpenRef.current = true;
+    setWasSwiped(true);
+  }
 
   // In a browser, the mouse release that ends a swipe also presses the row.
   function handlePress() {
@@ -27,24 +36,26 @@ export function SwipeableRow({ actions, onPress, ...props }) {
 
   // Screen readers and keyboards reach the actions through the row's accessibility actions and menu.
   const renderActions = () => (
-    <View aria-hidden style={styles.actions}>
-      {actions.map((action) => (
-        <Touchable
-          key={action.label}
-          tabIndex={-1}
-          onPress={() => handleAction(action)}
-          style={[styles.action, { backgroundColor: colors[action.tone ?? 'accent'] }]}
-        >
-          <Icon icon={action.icon} color="onAccent" />
-          <AppText
-            variant="caption"
-            color="onAccent"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    <View aria-hidden style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+      {' '}
+      {wasSwiped &&
+        actions.map((action) => (
+          <Touchable
+            key={action.label}
+            tabIndex={-1}
+            onPress={() => handleAction(action)}
+            style={[styles.action, { backgroundColor: colors[action.tone ?? 'accent'] }]}
           >
-            {action.label}
-          </AppText>
-        </Touchable>
-      ))}
+            <Icon icon={action.icon} color="onAccent" />
+            <AppText
+              variant="caption"
+              color="onAccent"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
     </View>
   );
 
@@ -53,7 +64,7 @@ export function SwipeableRow({ actions, onPress, ...props }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => (isOpenRef.current = true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => (isOpenRef.current = false)}
       childrenContainerStyle={styles.content}
     >
@@ -65,5 +76,5 @@ export function SwipeableRow({ actions, onPress, ...props }) {
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.surface },
   actions: { flexDirection: 'row' },
-  action: { width: 76, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));

@@ -17,6 +17,6 @@ export function TextButtonRow({ actions, tone }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  row: { rowGap: 0, marginTop: -spacing.xs, marginLeft: -spacing.sm, marginBottom: -spacing.sm },
   button: { flexShrink: 1 },
 });

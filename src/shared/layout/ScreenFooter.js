@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../components/Button';
 import { WrappingRow } from '../components/WrappingRow';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 
 /** Renders `actions`, each a set of Button props. The last one is the main action. */
 export function ActionButtons({ actions, buttonStyle }) {
@@ -10,6 +10,7 @@ export function ActionButtons({ actions, buttonStyle }) {
     <Button
       key={action.label}
       variant={actionIndex === actions.length - 1 ? 'filled' : 'tinted'}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={buttonStyle}
       {...action}
     />

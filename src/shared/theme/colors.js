@@ -37,6 +37,8 @@ const LIGHT_COLORS = {
   infoTint: '#E0F2FE',
   admin: '#1F6B6C',
   adminTint: '#E0F2F2',
+  progress: '#2A276E',
+  progressTint: '#ECEBF8',
   highlight: '#FDE68A',
   hoverOverlay: 'rgba(124, 118, 230, 0.1)',
   scrim: 'rgba(17, 16, 46, 0.6)',
@@ -68,6 +70,8 @@ const DARK_COLORS = {
   infoTint: '#0C2F45',
   admin: '#5EEAD4',
   adminTint: '#0F3335',
+  progress: '#B4B0FF',
+  progressTint: '#28264F',
   highlight: '#6B5310',
   hoverOverlay: 'rgba(180, 176, 255, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.7)',
@@ -81,6 +85,8 @@ const ON_GRADIENT_OVERRIDES = {
   accent: '#FFFFFF',
   accentTint: 'rgba(255, 255, 255, 0.16)',
   onAccent: BRAND_COLORS.indigo,
+  progress: BRAND_COLORS.mint,
+  progressTint: 'rgba(255, 255, 255, 0.16)',
   hoverOverlay: 'rgba(255, 255, 255, 0.08)',
 };
 

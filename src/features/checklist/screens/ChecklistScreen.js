@@ -11,6 +11,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { useNow } from '../../../shared/hooks/useNow';
 import { DetailScreen } from '../../../shared/layout/DetailScreen';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { MAX_COMPACT_FONT_SCALE } from '../../../shared/theme';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
 import { SurgeonSummaries } from '../../procedures/components/SurgeonSummaries';
 import { OtherSurgeonNotice } from '../../records/components/OtherSurgeonNotice';
@@ -54,7 +55,10 @@ function Checklist({ procedure, appointmentId }) {
   const progressRow = (
     <>
       <ProgressBar label="Setup progress" {...progress} style={styles.progressBar} />
-      <AppText variant="rowTitle">{`${progress.value} of ${progress.maximum}`}</AppText>
+      <AppText
+        variant="rowTitle"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >{`${progress.value} of ${progress.maximum}`}</AppText>
     </>
   );
   return (

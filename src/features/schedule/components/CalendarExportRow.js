@@ -20,11 +20,7 @@ export function CalendarExportRow({ appointment }) {
 
   async function addToCalendar() {
     if (!(await requestCalendarPermission())) {
-      return showPermissionDialog({
-        title: 'Calendar access is off',
-        message:
-          'Scrubfolio needs full access to your calendar to add this case and keep it up to date.',
-      });
+      return showPermissionDialog('calendar');
     }
     const outcome = await exportAppointment(store, appointment);
     if (outcome === 'noCalendar') {

@@ -1,5 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChipGroup } from '../../../shared/components/ChipGroup';
 import { Field } from '../../../shared/components/Field';
@@ -10,6 +10,7 @@ import { combineDateAndTime } from '../dateTimeValues';
 import { DateTimeInput } from './DateTimeInput';
 import { OverlapNotice } from './OverlapNotice';
 
+const MIN_COLUMN_WIDTH = 160;
 const DURATION_OPTIONS = [
   { value: '30', label: '30 min' },
   { value: '60', label: '1 h' },
@@ -19,9 +20,14 @@ const DURATION_OPTIONS = [
 ];
 
 function DateTimeField({ form, mode, label }) {
+  const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control: form.control, name: mode });
   return (
-    <Field label={label} error={fieldState.error?.message} style={styles.column}>
+    <Field
+      label={label}
+      error={fieldState.error?.message}
+      style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
+    >
       <DateTimeInput
         mode={mode}
         label={label}
@@ -70,5 +76,5 @@ export function TimeFields({ form, appointmentId }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: spacing.md },
-  column: { flexGrow: 1, flexBasis: 160 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

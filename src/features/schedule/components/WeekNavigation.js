@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
-import { spacing } from '../../../shared/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../shared/theme';
 
 export function WeekNavigation({ selectedDay, today, onSelectDay }) {
   const moveByWeeks = (weekCount) => onSelectDay(addWeeks(selectedDay, weekCount).getTime());
@@ -19,11 +19,20 @@ export function WeekNavigation({ selectedDay, today, onSelectDay }) {
         onPress={() => moveByWeeks(-1)}
       />
       {selectedDay === today ? (
-        <AppText variant="secondary" color="textSecondary">
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           This week
         </AppText>
       ) : (
-        <Button variant="text" label="Back to today" onPress={() => onSelectDay(null)} />
+        <Button
+          variant="text"
+          label="Back to today"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          onPress={() => onSelectDay(null)}
+        />
       )}
       <IconButton isPlain icon={ChevronRight} label="Next week" onPress={() => moveByWeeks(1)} />
     </View>
