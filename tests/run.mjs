@@ -4,32 +4,30 @@ import { exportPortal, startTestBackend } from './support/startTestBackend.mjs';
 import { startProcess } from '../dev/scripts/childProcess.mjs';
 import { runScript } from '../dev/scripts/runScript.mjs';
 
+const JEST = ['node_modules/jest/bin/jest.js'];
+const PLAYWRIGHT = ['node_modules/@playwright/test/cli.js', 'test'];
 const SUITES = {
-  tests: { hasJestTests: true, playwrightArgs: ['--project=portal'] },
-  screenshots: { playwrightArgs: ['--project=screenshots'] },
-  benchmarks: { playwrightArgs: ['--project=benchmarks', '--workers=1'] },
+  tests: { jestArgs: JEST, playwrightArgs: [...PLAYWRIGHT, '--project=portal'] },
+  screenshots: { playwrightArgs: [...PLAYWRIGHT, '--project=screenshots'] },
+  benchmarks: { playwrightArgs: [...PLAYWRIGHT, '--project=benchmarks', '--workers=1'] },
 };
 
-await runScript(async (addCleanup) => {
-  const { hasJestTests, playwrightArgs } = SUITES[process.argv[2]];
+// Babel and React allocate many short-lived objects; a larger young generation saves collections.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
+await runScript(async (addCleanup) => {
   function runNode(args) {
     const runner = startProcess(process.execPath, args);
     addCleanup(runner.stop);
     return runner.exit;
   }
 
-  async function startBackendAndRunJest() {
-    await startTestBackend(addCleanup);
-    return hasJestTests ? runNode(['node_modules/jest/bin/jest.js']) : 0;
-  }
-
+  const { jestArgs, playwrightArgs } = SUITES[process.argv[2]];
   findChromium();
-  const [jestExitCode] = await Promise.all([startBackendAndRunJest(), exportPortal(addCleanup)]);
-  const playwrightExitCode = await runNode([
-    'node_modules/@playwright/test/cli.js',
-    'test',
-    ...playwrightArgs,
+  const backendStart = startTestBackend(addCleanup);
+  const exitCodes = await Promise.all([
+    backendStart.then(() => (jestArgs ? runNode(jestArgs) : 0)),
+    Promise.all([backendStart, exportPortal(addCleanup)]).then(() => runNode(playwrightArgs)),
   ]);
-  return Math.max(jestExitCode, playwrightExitCode);
+  return Math.max(...exitCodes);
 });

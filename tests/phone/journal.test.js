@@ -1,5 +1,6 @@
 import {
   fillField,
+  findHeading,
   KNEE_CARD,
   KNEE_CASE,
   launchSignedIn,
@@ -31,14 +32,24 @@ test('a new note is saved when the user leaves while typing', async () => {
   expect(await screen.findByText('Ask for the C-arm early.')).toBeVisible();
 });
 
-test('a note added from a card appears on that card', async () => {
-  await launchSignedIn({ surgeons: [ORTIZ], procedures: [KNEE_CARD] }, 'procedures/:knee');
+describe('a note added from a card', () => {
+  beforeEach(async () => {
+    await launchSignedIn({ surgeons: [ORTIZ], procedures: [KNEE_CARD] }, 'procedures/:knee');
+    await pressButton('Add note');
+    await fillField('Title', 'New cement mixer');
+    await pressButton('Back');
+  });
 
-  await pressButton('Add note');
-  await fillField('Title', 'New cement mixer');
-  await pressButton('Back');
+  test('appears on that card', async () => {
+    expect(await screen.findByText('New cement mixer')).toBeVisible();
+  });
 
-  expect(await screen.findByText('New cement mixer')).toBeVisible();
+  test('appears with the card’s only surgeon', async () => {
+    await pressButton(/^Dr. Ortiz · gloves/);
+    await findHeading('Dr. Lena Ortiz');
+
+    expect(screen.getByText('New cement mixer')).toBeVisible();
+  });
 });
 
 test.each([

@@ -6,6 +6,7 @@ import {
   chooseMenuAction,
   choosePickerValue,
   fakeDevice,
+  fillField,
   findHeading,
   KNEE_CARD,
   KNEE_CASE,
@@ -101,6 +102,21 @@ describe('the form', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Dr. Lena Ortiz')).toBeVisible();
+  });
+
+  test('adds a card for the chosen surgeon without leaving the form', async () => {
+    const account = await launchSignedIn({ surgeons: [ORTIZ] }, 'schedule/edit');
+    await choosePickerValue('Surgeon', account.getId('ortiz'));
+
+    await choosePickerValue('Procedure', 'new');
+    await fillField('Title', 'Ankle ORIF');
+    await pressButton('Add and link');
+
+    await waitFor(async () =>
+      expect(await account.listRecords('procedures')).toMatchObject([
+        { title: 'Ankle ORIF', surgeonIds: [account.getId('ortiz')] },
+      ]),
+    );
   });
 
   test('points out the overlap of a duplicate and still saves it', async () => {

@@ -43,10 +43,13 @@ test('a time that daylight saving skips is refused', async ({ page }) => {
 });
 
 test('the chosen surgeon’s procedures come first', async ({ page }) => {
-  await page.getByRole('combobox', { name: 'Surgeon' }).selectOption({ index: 2 });
+  await page
+    .getByRole('combobox', { name: 'Surgeon' })
+    .selectOption({ label: 'Dr. Lena Ortiz · Orthopedics · Mercy General' });
 
   await expect(page.getByRole('combobox', { name: 'Procedure' }).getByRole('option')).toHaveText([
     'None',
+    'New card…',
     /knee/,
     /hip/,
   ]);

@@ -35,7 +35,8 @@ test('addresses that were not sent yet survive leaving the screen', async ({ pag
   await openAs(page, await createOrganization(), '/organization');
   await getField(page, 'Invite by e-mail').fill('sam@example.com');
 
-  await page.reload();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Organization').click();
 
   await expect(getField(page, 'Invite by e-mail')).toHaveValue('sam@example.com');
 });

@@ -1,13 +1,8 @@
-import { addHours } from 'date-fns/addHours';
-import { isSameDay } from 'date-fns/isSameDay';
-import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod/v3';
 
 import { combineDateAndTime, formatInputValue } from './dateTimeValues';
 import { MAX_DURATION_MINUTES } from '../../domain/limits';
 import { createFieldSchema } from '../../domain/schemas';
-
-const FIRST_CASE_TIME = '07:30';
 
 function isValidDuration(text) {
   return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_DURATION_MINUTES;
@@ -33,13 +28,6 @@ export const appointmentFormSchema = z
     path: ['time'],
     message: 'The clocks skip this time on that day.',
   });
-
-/** Suggests the usual first case of `date`, or the next full hour for today or no valid date. */
-export function suggestStartAt(date, now) {
-  const firstCaseAt = combineDateAndTime({ date, time: FIRST_CASE_TIME });
-  const isOtherDay = !Number.isNaN(firstCaseAt) && !isSameDay(firstCaseAt, now);
-  return isOtherDay || firstCaseAt > now ? firstCaseAt : startOfHour(addHours(now, 1)).getTime();
-}
 
 export function convertToFormValues({
   startAt,

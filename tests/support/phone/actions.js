@@ -41,9 +41,11 @@ export async function choosePickerValue(label, value) {
   const picker = screen
     .UNSAFE_getAllByType(Picker)
     .find(({ props }) => props.accessibilityLabel === label);
-  act(() => picker.props.onValueChange(value));
+  act(() => {
+    picker.props.onValueChange(value);
+  });
   if (Platform.OS === 'ios') await pressButton('Done');
-  await waitFor(() => expect(fakeDevice.isModalPresented).toBe(false));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Done' })).not.toBeOnTheScreen());
 }
 
 export async function chooseDateTime(label, date) {

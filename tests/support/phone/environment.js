@@ -1,17 +1,22 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-const MIN_UNREFERENCED_DELAY_MS = 5_000;
-
 /** Exposes, as the global `nodeHelpers`, the helpers that need plain Node rather than React Native. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  timerIds = [];
+
   async setup() {
     await super.setup();
     this.global.nodeHelpers = await import('./nodeHelpers.mjs');
-
-    // The Firebase SDK leaves request timeouts running after it closes, which would keep Jest alive.
-    this.global.setTimeout = (callback, delayMs, ...args) => {
-      const timer = setTimeout(callback, delayMs, ...args);
-      return delayMs >= MIN_UNREFERENCED_DELAY_MS ? timer.unref() : timer;
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timerIds.push(Number(timer));
+      return timer;
     };
+  }
+
+  /** The Firebase SDK leaves timeouts running after it closes, which would keep Jest alive. */
+  async teardown() {
+    this.timerIds.forEach(clearTimeout);
+    await super.teardown();
   }
 };

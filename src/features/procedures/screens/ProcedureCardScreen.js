@@ -25,6 +25,7 @@ function ProcedureCard({ procedure, sectionKey }) {
   const surgeons = selectSurgeonsByIds(useCollection('surgeons'), procedure.surgeonIds);
   const headerActions = useCardHeaderActions(procedure, surgeons);
   const params = { procedureId: procedure.id };
+  const soleSurgeonId = surgeons.length === 1 ? surgeons[0].id : null;
   useKeepAwakeWhileFocused();
 
   return (
@@ -52,7 +53,7 @@ function ProcedureCard({ procedure, sectionKey }) {
           highlightedKey={sectionKey}
           scrollViewRef={scrollViewRef}
         />
-        <LinkedNotes linkField="procedureId" links={params} />
+        <LinkedNotes linkField="procedureId" links={{ ...params, surgeonId: soleSurgeonId }} />
       </ScreenScrollView>
     </DetailScreen>
   );

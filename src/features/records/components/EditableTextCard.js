@@ -87,7 +87,7 @@ export const EditableTextCard = memo(function EditableTextCard({
         placeholder={placeholder}
         // Lets a scroll that starts on the text take over, so that it does not open the keyboard.
         rejectResponderTermination={false}
-        style={styles.input}
+        style={[styles.input, inputProps.value === '' && styles.emptyInput]}
         {...inputProps}
       />
       <FieldError message={error} />
@@ -111,4 +111,6 @@ const useStyles = createThemedStyles((colors) => ({
   label: { flex: 1 },
   action: { marginVertical: -6, marginRight: -spacing.sm },
   input: { flexGrow: 1, minHeight: 44, paddingVertical: spacing.sm },
+  // A placeholder must not be mistaken for the card's content.
+  emptyInput: { fontStyle: 'italic' },
 }));

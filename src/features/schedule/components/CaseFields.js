@@ -4,10 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { RecordPickerField } from './RecordPickerField';
 import { selectSortedProcedures, selectSortedSurgeons } from '../../../domain/selectors';
 import { useCollection } from '../../../services/hooks';
-import { Notice } from '../../../shared/components/Notice';
-import { usePickSurgeon } from '../../procedures/usePickSurgeon';
 import { OtherSurgeonNotice } from '../../records/components/OtherSurgeonNotice';
 import { buildProcedureOption, buildSurgeonOption } from '../../records/recordOptions';
+import { useQuickAdd } from '../../records/useQuickAdd';
 
 /** The surgeon and procedure of an appointment. The chosen surgeon's procedures come first. */
 export function CaseFields({ form }) {
@@ -22,11 +21,7 @@ export function CaseFields({ form }) {
     ({ surgeonIds }) => !surgeonIds.includes(surgeonId),
   );
 
-  const pickSurgeon = usePickSurgeon();
-
-  async function addSurgeon() {
-    form.setValue('surgeonId', (await pickSurgeon([])) ?? null);
-  }
+  const { addSurgeon, addProcedure } = useQuickAdd();
 
   function handleProcedureChange(selectedId) {
     form.setValue('procedureId', selectedId);
@@ -40,21 +35,17 @@ export function CaseFields({ form }) {
         collection="surgeons"
         options={selectSortedSurgeons(surgeons).map(buildSurgeonOption)}
         selectedId={surgeonId}
+        onAdd={addSurgeon}
         onChange={(selectedId) => form.setValue('surgeonId', selectedId)}
       />
       <RecordPickerField
         collection="procedures"
         options={sortedProcedures.map((procedure) => buildProcedureOption(procedure, surgeons))}
         selectedId={procedureId}
+        onAdd={() => addProcedure(surgeonId ? [surgeonId] : [])}
         onChange={handleProcedureChange}
       />
       <OtherSurgeonNotice surgeonId={surgeonId} procedureId={procedureId} />
-      {surgeons.size === 0 && (
-        <Notice
-          message="You have no surgeons yet. Cards can be chosen here once you’ve written one."
-          actions={[{ label: 'Add a surgeon', onPress: addSurgeon }]}
-        />
-      )}
     </>
   );
 }

@@ -13,12 +13,13 @@ import { RECORD_TYPES } from '../../records/recordTypes';
 import { useOptionPicker } from '../../records/useOptionPicker';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
+const NEW_RECORD_VALUE = 'new';
 
-/** Picks a record of `collection` among `options`. A long list can also be searched. */
-export function RecordPickerField({ collection, options, selectedId, onChange }) {
+/** Picks a record of `collection` among `options`, or the one whose id `onAdd` resolves to. */
+export function RecordPickerField({ collection, options, selectedId, onChange, onAdd }) {
   const pickOption = useOptionPicker();
   const selectedRecord = useRecord(collection, selectedId);
-  const { label } = RECORD_TYPES[collection];
+  const { label, noun } = RECORD_TYPES[collection];
 
   const pickerOptions = options.map(({ id, title, subtitle }) => ({
     value: id,
@@ -32,6 +33,11 @@ export function RecordPickerField({ collection, options, selectedId, onChange })
     pickerOptions.unshift({ value: selectedId, label: name ?? 'Not on this device yet' });
   }
 
+  async function handleChange(value) {
+    const recordId = value === NEW_RECORD_VALUE ? await onAdd() : value;
+    if (recordId !== undefined) onChange(recordId || null);
+  }
+
   async function searchOptions() {
     const option = await pickOption({ title: label, options, selectedId });
     if (option) onChange(option.id);
@@ -43,9 +49,13 @@ export function RecordPickerField({ collection, options, selectedId, onChange })
         <View style={styles.picker}>
           <PickerInput
             label={label}
-            options={[{ value: '', label: 'None' }, ...pickerOptions]}
+            options={[
+              { value: '', label: 'None' },
+              { value: NEW_RECORD_VALUE, label: `New ${noun}…` },
+              ...pickerOptions,
+            ]}
             value={selectedId ?? ''}
-            onChange={(value) => onChange(value || null)}
+            onChange={handleChange}
           />
         </View>
         {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (

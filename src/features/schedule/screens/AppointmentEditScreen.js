@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { buildCreateChanges } from '../../../domain/changes';
-import { COLLECTIONS } from '../../../domain/collections';
 import { buildUpdateChangesWithHistory } from '../../../domain/revisions';
 import { createRecordId } from '../../../services/createRecordId';
 import { useLocalStore } from '../../../services/hooks';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { useNow } from '../../../shared/hooks/useNow';
 import { RecordFormScreen } from '../../records/components/RecordFormScreen';
 import { RecordGuard } from '../../records/components/RecordGuard';
 import { useRecordForm } from '../../records/useRecordForm';
@@ -14,11 +13,11 @@ import {
   appointmentFormSchema,
   convertToFormValues,
   convertToRecordValues,
-  suggestStartAt,
 } from '../appointmentForm';
 import { CaseFields } from '../components/CaseFields';
 import { ReminderField } from '../components/ReminderField';
 import { TimeFields } from '../components/TimeFields';
+import { suggestAppointment } from '../suggestAppointment';
 
 /** Edits `appointment` or, without one, creates an appointment that starts out as `template`. */
 function AppointmentForm({ appointment, template }) {
@@ -76,16 +75,19 @@ function AppointmentForm({ appointment, template }) {
   );
 }
 
+function NewAppointmentForm({ date }) {
+  const store = useLocalStore();
+  const [template] = useState(() =>
+    suggestAppointment(store.getState().records.appointments, date, Date.now()),
+  );
+  return <AppointmentForm template={template} />;
+}
+
 export function AppointmentEditScreen({ route }) {
   const { appointmentId, templateId, date } = route.params ?? {};
-  const now = useNow();
 
   if (!appointmentId && !templateId) {
-    return (
-      <AppointmentForm
-        template={{ ...COLLECTIONS.appointments.defaults, startAt: suggestStartAt(date, now) }}
-      />
-    );
+    return <NewAppointmentForm date={date} />;
   }
   return (
     <RecordGuard collection="appointments" recordId={appointmentId ?? templateId}>

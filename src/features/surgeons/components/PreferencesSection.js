@@ -1,28 +1,34 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Music from 'lucide-react-native/icons/music';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
+import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/theme';
 import { EditableTextCard } from '../../records/components/EditableTextCard';
 
 export const PREFERENCES_PLACEHOLDER = 'Music, positioning, anything they always want';
 
-export function PreferencesSection({ surgeon }) {
+export function PreferencesSection({ surgeon, onEdit }) {
   return (
     <>
-      <Card style={styles.gloveCard}>
-        <IconTile icon={Hand} />
-        <View style={styles.gloveText}>
-          <AppText variant="secondary" color="textSecondary">
-            Glove size
-          </AppText>
-          <AppText variant={surgeon.gloveSize ? 'heading' : 'body'}>
-            {surgeon.gloveSize || 'Not noted yet'}
-          </AppText>
-        </View>
+      <Card isPadded={false}>
+        <Touchable onPress={onEdit} style={styles.gloveRow}>
+          <IconTile icon={Hand} />
+          <View style={styles.gloveText}>
+            <AppText variant="secondary" color="textSecondary">
+              Glove size
+            </AppText>
+            <AppText variant={surgeon.gloveSize ? 'heading' : 'body'}>
+              {surgeon.gloveSize || 'Not noted yet'}
+            </AppText>
+          </View>
+          <Icon icon={Pencil} color="textSecondary" />
+        </Touchable>
       </Card>
       <EditableTextCard
         collection="surgeons"
@@ -36,6 +42,13 @@ export function PreferencesSection({ surgeon }) {
 }
 
 const styles = StyleSheet.create({
-  gloveCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  gloveRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingRight: spacing.xl,
+    outlineOffset: -4,
+  },
   gloveText: { flex: 1 },
 });

@@ -15,7 +15,7 @@ const MIN_COLUMN_WIDTH = 150;
 // The iOS phone pad has no return key, space or brackets.
 const PHONE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
-export function SurgeonFields({ form }) {
+export function SurgeonFields({ form, autoFocus }) {
   const { fontScale } = useWindowDimensions();
   const gloveSize = useWatch({ control: form.control, name: 'gloveSize' });
   const columnProps = {
@@ -27,7 +27,13 @@ export function SurgeonFields({ form }) {
   return (
     <>
       <WrappingRow style={styles.row}>
-        <FormTextField {...columnProps} name="firstName" label="First name" nextField="lastName" />
+        <FormTextField
+          {...columnProps}
+          name="firstName"
+          label="First name"
+          autoFocus={autoFocus}
+          nextField="lastName"
+        />
         <FormTextField
           {...columnProps}
           name="lastName"

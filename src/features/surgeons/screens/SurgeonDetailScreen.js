@@ -23,6 +23,7 @@ function SurgeonDetail({ surgeon }) {
   const historyAction = useHistoryAction('surgeons', surgeon.id);
   const title = formatSurgeonName(surgeon);
   const params = { surgeonId: surgeon.id };
+  const openForm = () => navigation.navigate('SurgeonEdit', params);
   const menuAction = useMenuAction(title, actions);
 
   return (
@@ -32,14 +33,14 @@ function SurgeonDetail({ surgeon }) {
       leading={<Avatar initials={getSurgeonInitials(surgeon)} size={64} isFilled />}
       headerActions={[historyAction, menuAction]}
       footerActions={[
-        { label: 'Edit', icon: Pencil, onPress: () => navigation.navigate('SurgeonEdit', params) },
+        { label: 'Edit', icon: Pencil, onPress: openForm },
         { label: 'Share', icon: Share, onPress: () => navigation.navigate('Share', params) },
       ]}
     >
       <ScreenScrollView>
         <ConflictNotice collection="surgeons" recordId={surgeon.id} />
         <ContactCard surgeon={surgeon} />
-        <PreferencesSection surgeon={surgeon} />
+        <PreferencesSection surgeon={surgeon} onEdit={openForm} />
         <LinkedProcedures surgeon={surgeon} />
         <LinkedNotes linkField="surgeonId" links={params} />
       </ScreenScrollView>

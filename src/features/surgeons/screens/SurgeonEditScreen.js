@@ -37,7 +37,7 @@ function SurgeonForm({ surgeon }) {
 
   return (
     <RecordFormScreen title={surgeon ? 'Edit surgeon' : 'New surgeon'} form={form}>
-      <SurgeonFields form={form} />
+      <SurgeonFields form={form} autoFocus={!surgeon} />
     </RecordFormScreen>
   );
 }
