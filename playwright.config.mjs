@@ -19,6 +19,8 @@ export default defineConfig({
     baseURL: PORTAL_URL,
     viewport: { width: 1440, height: 900 },
     locale: 'en-US',
+    // The Hosting emulator would compress the bundle again for every page load.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },

@@ -16,6 +16,7 @@ export function ErrorScreen({ onRetry }) {
       <EmptyState
         icon={TriangleAlert}
         tone="danger"
+        headingLevel={1}
         title="Something went wrong"
         message="Everything you saved is still on this device. If this keeps happening, update Scrubfolio."
         actions={[{ label: 'Try again', icon: RefreshCw, onPress: onRetry }]}

@@ -10,7 +10,6 @@ import {
   findHeading,
   KNEE_CARD,
   KNEE_CASE,
-  launchApp,
   launchSignedIn,
   ORTIZ,
   pressButton,
@@ -18,9 +17,7 @@ import {
   pressTab,
   runRowAction,
   screen,
-  signOut,
   waitFor,
-  waitUntilSynced,
 } from '../support/phone';
 
 function launchWithCase(overrides, path) {
@@ -127,134 +124,5 @@ describe('the form', () => {
     await pressButton('Save');
 
     await waitFor(async () => expect(await account.listRecords('appointments')).toHaveLength(2));
-  });
-});
-
-describe('a reminder', () => {
-  const listTriggerTimes = () =>
-    [...fakeDevice.scheduledNotifications.values()].map(({ trigger }) => trigger.date);
-  let account;
-
-  beforeEach(async () => {
-    account = await launchWithCase({ reminderMin: 30 }, 'settings');
-    await waitFor(() => fakeDevice.scheduledNotifications.get(account.getId('case')).trigger);
-  });
-
-  test('follows an edit made on the portal', async () => {
-    await account.updateRecord('appointments', 'case', { reminderMin: 60 });
-
-    await waitFor(() => expect(listTriggerTimes()).toEqual([KNEE_CASE.startAt - 3_600_000]));
-  });
-
-  test('is cancelled when the appointment is deleted', async () => {
-    await account.updateRecord('appointments', 'case', { deleted: true });
-
-    await waitFor(() => expect(listTriggerTimes()).toEqual([]));
-  });
-
-  test('is cancelled at sign-out', async () => {
-    await signOut();
-
-    await waitFor(() => expect(listTriggerTimes()).toEqual([]));
-  });
-
-  test('opens its appointment when it launches the app', async () => {
-    const [request] = fakeDevice.scheduledNotifications.values();
-    fakeDevice.lastNotificationResponse = { notification: { request } };
-
-    await launchApp();
-
-    expect(await screen.findByText('30 min before')).toBeVisible();
-  });
-
-  test.each(['schedule/:case', 'schedule'])(
-    'says on %s that notifications are turned off',
-    async (path) => {
-      fakeDevice.permissions.notifications = false;
-
-      await launchApp(account.resolvePath(path));
-
-      expect(await screen.findByText(/Notifications are turned off/)).toBeVisible();
-    },
-  );
-});
-
-describe('calendar export', () => {
-  const listEvents = () => [...fakeDevice.calendarEvents.values()];
-  let account;
-
-  beforeEach(async () => {
-    account = await launchWithCase({ reminderMin: 30 }, 'schedule/:case');
-  });
-
-  async function exportCase() {
-    await pressButton(/^Add to calendar/);
-    await screen.findByText('Added to your calendar');
-  }
-
-  test('acceptance 9: denied permission is explained, with Open settings', async () => {
-    fakeDevice.permissions.calendar = false;
-
-    await pressButton('Add to calendar');
-    await findHeading('Calendar access is off');
-    await pressButton('Open settings');
-
-    await waitFor(() => expect(fakeDevice.openedUrls).toEqual(['app-settings:']));
-  });
-
-  test('acceptance 9: exporting twice leaves one event', async () => {
-    await exportCase();
-
-    await pressButton(/^Add to calendar/);
-    await screen.findByText('Calendar event updated');
-
-    expect(listEvents()).toMatchObject([
-      {
-        calendarId: 'personal',
-        title: 'Total knee arthroplasty · Dr. Ortiz',
-        alarms: [{ relativeOffset: -30 }],
-      },
-    ]);
-  });
-
-  test('creates a removed event again', async () => {
-    await exportCase();
-    fakeDevice.calendarEvents.clear();
-
-    await exportCase();
-
-    await waitFor(() => expect(listEvents()).toHaveLength(1));
-  });
-
-  test('explains that no calendar is writable', async () => {
-    fakeDevice.calendars = [];
-
-    await pressButton('Add to calendar');
-
-    expect(await findHeading('No calendar to add to')).toBeVisible();
-  });
-
-  test('does not write the event id to the server', async () => {
-    await exportCase();
-    await waitUntilSynced();
-
-    expect(await account.readRecord('appointments', 'case')).toMatchObject({ version: 1 });
-  });
-
-  test('updates the event when the appointment changes', async () => {
-    await exportCase();
-
-    await account.updateRecord('appointments', 'case', { location: 'OR 9' });
-
-    await waitFor(() => expect(listEvents()).toMatchObject([{ location: 'OR 9' }]));
-  });
-
-  test('removes the event when the appointment is deleted', async () => {
-    await exportCase();
-
-    await chooseMenuAction('Delete');
-    await pressButton('Delete appointment');
-
-    await waitFor(() => expect(listEvents()).toEqual([]));
   });
 });

@@ -6,14 +6,14 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 
 /** Fills a screen that has nothing to show. The first of `actions` is the main one. */
-export function EmptyState({ icon, tone, title, message, actions = [] }) {
+export function EmptyState({ icon, tone, title, message, actions = [], headingLevel = 2 }) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       <View style={styles.iconRing}>
         <IconTile icon={icon} tone={tone} size={100} isRound />
       </View>
-      <AppText role="heading" aria-level={2} variant="heading" style={styles.text}>
+      <AppText role="heading" aria-level={headingLevel} variant="heading" style={styles.text}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>

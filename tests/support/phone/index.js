@@ -1,4 +1,4 @@
-export { fireEvent, screen, waitFor } from '@testing-library/react-native';
+export { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export * from '../fixtures.mjs';
 export * from './actions';

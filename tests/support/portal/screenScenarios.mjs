@@ -8,10 +8,14 @@ import {
   PHONE_PREVIEW_STEPS,
 } from './screenSteps.mjs';
 import { createClick, createFill, failStorageWrites, stallFirestore } from './stepActions.mjs';
+import { removeTrackedListeners } from '../firestoreListeners.mjs';
 
 async function runSteps(page, account, steps, onScreen) {
   for (const [name, path, readyText, ...actions] of steps) {
-    if (path) await page.goto(account.resolvePath(path));
+    if (path) {
+      await removeTrackedListeners();
+      await page.goto(account.resolvePath(path));
+    }
     for (const runAction of actions) await runAction(page, account);
     await page.getByText(readyText).filter({ visible: true }).first().waitFor();
     await onScreen(name);
