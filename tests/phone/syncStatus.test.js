@@ -72,14 +72,26 @@ describe('a change that the rules refuse', () => {
   });
 });
 
-test('text over its limit is listed as a draft that opens its card', async () => {
-  await launchOnCard();
-  await fillField('Sutures', 'x'.repeat(10_001));
-  await launchApp('settings/sync');
+describe('text over its limit', () => {
+  beforeEach(async () => {
+    await launchOnCard();
+    await fillField('Sutures', 'x'.repeat(10_001));
+    await launchApp('settings/sync');
+    await screen.findByText('Sutures: too long to save');
+  });
 
-  await pressButton(/Sutures: too long to save/);
+  test('is listed as a draft that opens its card', async () => {
+    await pressButton('Open');
 
-  expect(await screen.findByText(/^10,001 of 10,000 characters/)).toBeVisible();
+    expect(await screen.findByText(/^10,001 of 10,000 characters/)).toBeVisible();
+  });
+
+  test('can be discarded', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard draft');
+
+    expect(await findHeading('All changes synced')).toBeVisible();
+  });
 });
 
 test('a display name saved offline is pending', async () => {

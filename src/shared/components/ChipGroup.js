@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from './Chip';
 import { WrappingRow } from './WrappingRow';
+import { spacing } from '../theme';
 
 /** A single choice among `options`, each `{ value, label }`. */
 export function ChipGroup({ label, options, value, onChange }) {
   return (
-    <WrappingRow role="radiogroup" aria-label={label}>
+    <WrappingRow role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -23,5 +24,6 @@ export function ChipGroup({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: 50 },
+  group: { gap: 6 },
+  chip: { minWidth: 48, paddingHorizontal: spacing.sm },
 });

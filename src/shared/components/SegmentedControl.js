@@ -49,6 +49,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.raisedShadow}` },
+  selected: {
+    backgroundColor: colors.selectedSegment,
+    boxShadow: `0 1px 3px ${colors.raisedShadow}`,
+  },
   label: { flexShrink: 1 },
 }));

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardStickyView } from './keyboard';
 import { IconButton } from '../components/IconButton';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, MAX_COLUMN_WIDTH, spacing } from '../theme';
 import { ScreenChromeContext } from './ScreenChromeContext';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenStatusBar } from './ScreenStatusBar';
@@ -77,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flexGrow: 1, flexShrink: 1 },
   // A portal dialog takes its height from its content, and a virtualized list has none of its own.
   tallBody: { flexBasis: 720 },
-  column: { width: '100%', maxWidth: 820, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
 }));

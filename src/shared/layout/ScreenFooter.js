@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../components/Button';
 import { WrappingRow } from '../components/WrappingRow';
-import { createThemedStyles, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
+import { createThemedStyles, MAX_COLUMN_WIDTH, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 
 /** Renders `actions`, each a set of Button props. The last one is the main action. */
 export function ActionButtons({ actions, buttonStyle }) {
@@ -22,16 +23,24 @@ export function ScreenFooter({ actions }) {
   const insets = useSafeAreaInsets();
   if (actions.length === 0) return null;
   return (
-    <WrappingRow style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-      <ActionButtons actions={actions} buttonStyle={styles.button} />
-    </WrappingRow>
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <WrappingRow style={styles.row}>
+        {' '}
+        <ActionButtons actions={actions} buttonStyle={styles.button} />{' '}
+      </WrappingRow>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  footer: {
+  row: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+  },
+  footer: {
+    alignItems: 'center',
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -4,6 +4,8 @@ export const radii = { header: 28, sheet: 24, card: 16, control: 12, small: 8, p
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_COLUMN_WIDTH = 820;
+
 /** The distance from the caret to the keyboard, which leaves room for a button or a sticky footer. */
 export const KEYBOARD_CLEARANCE = 120;
 

@@ -121,7 +121,7 @@ export const FAILURE_STEPS = [
     createFill('Positioning', 'x'.repeat(10_002)),
     createClick('Done'),
   ],
-  ['sync-refused', '/settings/sync', 'Discard', queueInvalidChange, reloadPage],
+  ['sync-refused', '/settings/sync', 'Copy text', queueInvalidChange, reloadPage],
   [
     'offline-edit',
     '/surgeons/:chen',

@@ -46,7 +46,12 @@ export function RevisionCard({ revision, isCurrentText }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  lines: { marginTop: spacing.sm, overflow: 'hidden', borderRadius: radii.small },
+  lines: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.small,
+  },
   line: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useRef } from 'react';
 import { Platform, View } from 'react-native';
@@ -60,6 +61,7 @@ export const EditableTextCard = memo(function EditableTextCard({
           {label}
         </AppText>
         {isSaved && <Badge icon={Check} label="Saved" tone="success" />}
+        {error && <Badge icon={CircleAlert} label="Too long" tone="danger" />}
         {isFocused ? (
           <Button
             variant="text"
