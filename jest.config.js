@@ -19,6 +19,8 @@ function createPhoneProject(platform) {
   return {
     ...preset,
     displayName: platform,
+    // Recorded calls would keep every rendered tree in memory.
+    clearMocks: true,
     testMatch: ['<rootDir>/tests/phone/index.js'],
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',

@@ -9,6 +9,9 @@ import { waitForMs } from '../support/sync/faultyStorage';
 import { runSimulation } from '../support/sync/runSimulation';
 import { stepsArbitrary } from '../support/sync/simulationSteps';
 
+// The steps and the retries' backoff take real time here.
+const TIMEOUT_MS = 240_000;
+
 function connectToEmulator({ firestore, uid }) {
   return {
     // Each process needs its own SDK instance: one instance shows its pending writes to all readers.
@@ -43,4 +46,5 @@ test.each([1, 2, 3])(
 
     expect(violations).toEqual([]);
   },
+  TIMEOUT_MS,
 );

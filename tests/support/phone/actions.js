@@ -7,7 +7,11 @@ import { fakeDevice } from './fakeDevice';
 
 /** Waits for the control with `role` and `name` and presses it. */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // userEvent.press would hold each press for 130 ms, a fifth of the suite's duration.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export const pressButton = (name) => pressControl('button', name);

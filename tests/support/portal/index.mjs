@@ -10,13 +10,15 @@ export { expect } from '@playwright/test';
 export { createAccount, createEmail } from '../accounts.mjs';
 export * from '../fixtures.mjs';
 
-function trackListeners(context) {
+async function trackListeners(context) {
+  // WebChannel's closing beacon is dropped, so that removeTrackedListeners can still use the session.
+  await context.addInitScript(() => Object.assign(navigator, { sendBeacon: () => true }));
   context.on('request', (request) => trackListenRequest(request.url(), request.postData()));
 }
 
 export const test = baseTest.extend({
   async context({ context }, provideFixture) {
-    trackListeners(context);
+    await trackListeners(context);
     await provideFixture(context);
     await context.close();
     await removeTrackedListeners();
@@ -26,7 +28,7 @@ export const test = baseTest.extend({
   /** A phone-sized page in a second browser profile. */
   async phonePage({ browser }, provideFixture) {
     const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
-    trackListeners(page.context());
+    await trackListeners(page.context());
     await provideFixture(page);
     await page.close();
   },
