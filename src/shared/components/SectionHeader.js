@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -22,7 +22,14 @@ export function SectionHeader({ title, detail, action, style }) {
           {detail}
         </AppText>
       )}
-      {action && <Button variant="text" style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }

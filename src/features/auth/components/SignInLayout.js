@@ -10,7 +10,13 @@ import { Logo } from '../../../shared/components/Logo';
 import { useIsWideLayout } from '../../../shared/hooks/useIsWideLayout';
 import { KeyboardAwareScrollView } from '../../../shared/layout/keyboard';
 import { ScreenTitle } from '../../../shared/layout/ScreenTitle';
-import { createThemedStyles, KEYBOARD_CLEARANCE, radii, spacing } from '../../../shared/theme';
+import {
+  createThemedStyles,
+  KEYBOARD_CLEARANCE,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../../shared/theme';
 
 export function SignInLayout({ children }) {
   const styles = useStyles();
@@ -34,7 +40,11 @@ export function SignInLayout({ children }) {
       >
         <Logo size={72} />
         <ScreenTitle variant="display">Scrubfolio</ScreenTitle>
-        <AppText variant="large" color="textSecondary">
+        <AppText
+          variant="large"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {'Every surgeon’s preferences,\nready before you scrub in.'}
         </AppText>
       </GradientSurface>

@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useRef } from 'react';
 import { Platform, View } from 'react-native';
@@ -13,7 +11,7 @@ import { Card } from '../../../shared/components/Card';
 import { FieldError } from '../../../shared/components/FieldError';
 import { IconButton } from '../../../shared/components/IconButton';
 import { IconTile } from '../../../shared/components/IconTile';
-import { createThemedStyles, spacing } from '../../../shared/theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, spacing } from '../../../shared/theme';
 import { useAutosavedField } from '../useAutosavedField';
 
 /** A card that shows one text field of a record and edits it in place. */
@@ -57,15 +55,22 @@ export const EditableTextCard = memo(function EditableTextCard({
     >
       <View style={styles.header}>
         <IconTile icon={icon} size={32} />
-        <AppText role="heading" aria-level={2} variant="rowTitle" style={styles.label}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
-        {isSaved && <Badge icon={Check} label="Saved" tone="success" />}
-        {error && <Badge icon={CircleAlert} label="Too long" tone="danger" />}
+        {isSaved && <Badge label="Saved" tone="success" />}
+        {error && <Badge label="Too long" tone="danger" />}
         {isFocused ? (
           <Button
             variant="text"
             label="Done"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             tabIndex={-1}
             onPress={finishEditing}
             style={styles.action}
