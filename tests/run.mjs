@@ -6,14 +6,21 @@ import { runScript } from '../dev/scripts/runScript.mjs';
 
 const JEST = ['node_modules/jest/bin/jest.js'];
 const PLAYWRIGHT = ['node_modules/@playwright/test/cli.js', 'test'];
+const LOW_CPU_VARIABLES = {
+  // Babel and React allocate many short-lived objects; a larger young generation saves collections.
+  NODE_OPTIONS: '--max-semi-space-size=64',
+  // In a short run, the JVM's optimizing compiler uses more CPU time than it saves.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
 const SUITES = {
-  tests: { jestArgs: JEST, playwrightArgs: [...PLAYWRIGHT, '--project=portal'] },
+  tests: {
+    variables: LOW_CPU_VARIABLES,
+    jestArgs: JEST,
+    playwrightArgs: [...PLAYWRIGHT, '--project=portal'],
+  },
   screenshots: { playwrightArgs: [...PLAYWRIGHT, '--project=screenshots'] },
   benchmarks: { playwrightArgs: [...PLAYWRIGHT, '--project=benchmarks', '--workers=1'] },
 };
-
-// Babel and React allocate many short-lived objects; a larger young generation saves collections.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 await runScript(async (addCleanup) => {
   function runNode(args) {
@@ -22,7 +29,8 @@ await runScript(async (addCleanup) => {
     return runner.exit;
   }
 
-  const { jestArgs, playwrightArgs } = SUITES[process.argv[2]];
+  const { variables, jestArgs, playwrightArgs } = SUITES[process.argv[2]];
+  Object.assign(process.env, variables);
   findChromium();
   const backendStart = startTestBackend(addCleanup);
   const exitCodes = await Promise.all([

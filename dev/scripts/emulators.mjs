@@ -7,13 +7,6 @@ import { PROJECT_ID } from '../environment.mjs';
 import { startProcess } from './childProcess.mjs';
 import { SetupError } from './prerequisites.mjs';
 
-const EMULATOR_VARIABLES = {
-  NO_UPDATE_NOTIFIER: '1',
-  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-  // In a short run, the JVM's optimizing compiler uses more CPU time than it saves.
-  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
-};
-
 /** Serves the portal with the production headers, which here also allow requests to localhost. */
 function buildHostingConfig({ rewrites, headers }, portalDirectory) {
   return {
@@ -83,7 +76,7 @@ export async function startEmulators(options, addCleanup) {
     // In its own process group it receives one interrupt; a second would abort the export.
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: EMULATOR_VARIABLES,
+    env: { NO_UPDATE_NOTIFIER: '1', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
   });
   addCleanup(stop);
 

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import NodeXmlHttpRequest from 'xhr2';
 
 import { addDeviceListener, fakeDevice, resetFakeDevice } from './fakeDevice';
+import { XmlHttpRequest } from './XmlHttpRequest';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -43,19 +43,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
-
-class XmlHttpRequest extends NodeXmlHttpRequest {
-  open(method, url, ...args) {
-    this.requestUrl = url;
-    super.open(method, url, ...args);
-  }
-
-  /** The Firestore SDK sends an empty string as the body of a GET, which xhr2 warns about. */
-  send(body) {
-    global.nodeHelpers.trackListenRequest(this.requestUrl, body);
-    super.send(body || null);
-  }
-}
 
 Object.assign(global, global.nodeHelpers.fetchGlobals, { XMLHttpRequest: XmlHttpRequest });
 // WebChannel's closing beacon is dropped, so that removeTrackedListeners can still use the session.
