@@ -12,6 +12,13 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'lodash', 'zod', 'zod
 );
 const FIREBASE_IMPORTS = { regex: '^firebase/', message: 'Only src/services imports Firebase.' };
 
+// A browser draws such text, but a phone throws.
+const TEXT_OUTSIDE_TEXT_ELEMENT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/(Text|Title)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+  message: 'Put text, including a space, inside AppText.',
+};
+
 function forbidImports(target, sources) {
   return { target: `src/${target}`, from: sources.map((source) => `src/${source}`) };
 }
@@ -70,6 +77,7 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT_ELEMENT],
       'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [FIREBASE_IMPORTS] }],
     },
   },

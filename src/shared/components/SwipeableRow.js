@@ -37,7 +37,6 @@ export function SwipeableRow({ actions, onPress, ...props }) {
   // Screen readers and keyboards reach the actions through the row's accessibility actions and menu.
   const renderActions = () => (
     <View aria-hidden style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {' '}
       {wasSwiped &&
         actions.map((action) => (
           <Touchable

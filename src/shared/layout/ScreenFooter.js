@@ -25,8 +25,7 @@ export function ScreenFooter({ actions }) {
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
       <WrappingRow style={styles.row}>
-        {' '}
-        <ActionButtons actions={actions} buttonStyle={styles.button} />{' '}
+        <ActionButtons actions={actions} buttonStyle={styles.button} />
       </WrappingRow>
     </View>
   );
