@@ -63,9 +63,7 @@ function createNodeProject(displayName, roots) {
 
 module.exports = {
   testTimeout: 60_000,
-  // One for each phone suite, and one for the rest.
-  maxWorkers: 3,
-  testSequencer: '<rootDir>/tests/support/phoneFirstSequencer.js',
+
   projects: [
     createNodeProject('unit', ['src', 'functions', 'scripts', 'tests/sync']),
     {

@@ -4,38 +4,50 @@ import { exportPortal, startTestBackend } from './support/startTestBackend.mjs';
 import { startProcess } from '../dev/scripts/childProcess.mjs';
 import { runScript } from '../dev/scripts/runScript.mjs';
 
-const JEST = ['node_modules/jest/bin/jest.js'];
+const JEST = [
+  'node_modules/jest/bin/jest.js',
+  '--runInBand',
+  '--verbose=false',
+  '--selectProjects',
+];
 const PLAYWRIGHT = ['node_modules/@playwright/test/cli.js', 'test'];
-const LOW_CPU_VARIABLES = {
+const TEST_VARIABLES = {
   // Babel and React allocate many short-lived objects; a larger young generation saves collections.
   NODE_OPTIONS: '--max-semi-space-size=64',
   // In a short run, the JVM's optimizing compiler uses more CPU time than it saves.
   JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+  // The runners share one terminal, so none may redraw it.
+  TERM: 'dumb',
+  PLAYWRIGHT_FORCE_TTY: '0',
 };
+
+/** Each of `jestGroups` is a list of Jest projects. The groups and Playwright run in parallel. */
 const SUITES = {
   tests: {
-    variables: LOW_CPU_VARIABLES,
-    jestArgs: JEST,
-    playwrightArgs: [...PLAYWRIGHT, '--project=portal'],
+    variables: TEST_VARIABLES,
+    jestGroups: [['ios'], ['android'], ['unit', 'server']],
+    playwrightArgs: ['--project=portal'],
   },
-  screenshots: { playwrightArgs: [...PLAYWRIGHT, '--project=screenshots'] },
-  benchmarks: { playwrightArgs: [...PLAYWRIGHT, '--project=benchmarks', '--workers=1'] },
+  screenshots: { playwrightArgs: ['--project=screenshots'] },
+  benchmarks: { playwrightArgs: ['--project=benchmarks', '--workers=1'] },
 };
 
 await runScript(async (addCleanup) => {
-  function runNode(args) {
+  async function runNodeAfter(prerequisites, args) {
+    await Promise.all(prerequisites);
     const runner = startProcess(process.execPath, args);
     addCleanup(runner.stop);
     return runner.exit;
   }
 
-  const { variables, jestArgs, playwrightArgs } = SUITES[process.argv[2]];
+  const { variables, jestGroups = [], playwrightArgs } = SUITES[process.argv[2]];
   Object.assign(process.env, variables);
   findChromium();
   const backendStart = startTestBackend(addCleanup);
   const exitCodes = await Promise.all([
-    backendStart.then(() => (jestArgs ? runNode(jestArgs) : 0)),
-    Promise.all([backendStart, exportPortal(addCleanup)]).then(() => runNode(playwrightArgs)),
+    ...jestGroups.map((projects) => runNodeAfter([backendStart], [...JEST, ...projects])),
+    runNodeAfter([backendStart, exportPortal(addCleanup)], [...PLAYWRIGHT, ...playwrightArgs]),
   ]);
+  console.log(exitCodes.some(Boolean) ? 'Some tests failed; see above.' : 'All tests passed.');
   return Math.max(...exitCodes);
 });
